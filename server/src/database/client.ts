@@ -1,0 +1,22 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+/** Creates the connection pool. It connects on first use. */
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // A lost connection emits `error` on its client, and also on the pool while it is idle.
+  // Either event terminates the process when it has no listener.
+  pool.on('connect', client => {
+    client.on('error', error => logger.warn({ reason: error.message }, 'database connection lost'));
+  });
+  pool.on('error', () => logger.debug('idle database connection removed from the pool'));
+  return drizzle(pool, { casing: 'snake_case' });
+}

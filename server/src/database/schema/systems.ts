@@ -1,0 +1,96 @@
+import {
+  date,
+  doublePrecision,
+  foreignKey,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  unique,
+  type PgColumn,
+} from 'drizzle-orm/pg-core';
+import { createLimitColumns, createTenantPolicy, createTimestampColumn } from './common.js';
+import { createOrgIdColumn } from './organizations.js';
+
+export const systems = pgTable(
+  'systems',
+  {
+    /** Unique across organisations, so that a foreign QR label never matches a user's system. */
+    id: text().primaryKey(),
+    orgId: createOrgIdColumn(),
+    name: text().notNull(),
+    serialNumber: text().notNull(),
+    systemType: text().notNull(),
+    installDate: date().notNull(),
+    customerName: text().notNull(),
+    addressText: text().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    archivedAt: createTimestampColumn(),
+  },
+  table => [
+    unique('systems_org_id_id_unique').on(table.orgId, table.id),
+    createTenantPolicy(table.orgId),
+  ],
+);
+
+export function createSystemForeignKey(
+  name: string,
+  table: { orgId: PgColumn; systemId: PgColumn },
+) {
+  return foreignKey({
+    name,
+    columns: [table.orgId, table.systemId],
+    foreignColumns: [systems.orgId, systems.id],
+  });
+}
+
+export const components = pgTable(
+  'components',
+  {
+    orgId: text().notNull(),
+    systemId: text().notNull(),
+    id: text().notNull(),
+    sortIndex: integer().notNull(),
+    name: text().notNull(),
+    componentType: text().notNull(),
+    serialNumber: text(),
+    partNumber: text(),
+  },
+  table => [
+    primaryKey({ columns: [table.orgId, table.systemId, table.id] }),
+    createSystemForeignKey('components_system_fk', table),
+    createTenantPolicy(table.orgId),
+  ],
+);
+
+export const points = pgTable(
+  'points',
+  {
+    orgId: text().notNull(),
+    id: text().notNull(),
+    systemId: text().notNull(),
+    sortIndex: integer().notNull(),
+    name: text().notNull(),
+    unit: text().notNull(),
+    decimalPlaces: smallint().notNull(),
+    ...createLimitColumns(),
+    archivedAt: createTimestampColumn(),
+  },
+  table => [
+    primaryKey({ columns: [table.orgId, table.id] }),
+    createSystemForeignKey('points_system_fk', table),
+    index('points_system_index').on(table.orgId, table.systemId),
+    createTenantPolicy(table.orgId),
+  ],
+);
+
+export function createPointForeignKey(name: string, table: { orgId: PgColumn; pointId: PgColumn }) {
+  return foreignKey({
+    name,
+    columns: [table.orgId, table.pointId],
+    foreignColumns: [points.orgId, points.id],
+  });
+}

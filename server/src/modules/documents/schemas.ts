@@ -1,0 +1,28 @@
+import { z } from '@hono/zod-openapi';
+import { createListSchema, idSchema, nameSchema, timestampSchema } from '../../http/schemas.js';
+
+const documentCategorySchema = z.enum(['document', 'log', 'report']).openapi('DocumentCategory');
+
+export const documentSchema = z
+  .object({
+    id: idSchema,
+    systemId: idSchema,
+    category: documentCategorySchema,
+    title: z.string(),
+    mimeType: z.literal('application/pdf'),
+    sizeBytes: z.int(),
+    createdAt: timestampSchema,
+    attachmentRef: z
+      .string()
+      .describe('Changes whenever the file is replaced; safe as a file name'),
+  })
+  .openapi('SystemDocument');
+
+export const documentListSchema = createListSchema(documentSchema).openapi('DocumentList');
+
+export const documentFieldsSchema = z.object({
+  systemId: idSchema,
+  category: documentCategorySchema,
+  title: nameSchema,
+  createdAt: timestampSchema.optional(),
+});

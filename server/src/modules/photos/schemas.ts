@@ -1,0 +1,27 @@
+import { z } from '@hono/zod-openapi';
+import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
+
+const MAX_CAPTION_LENGTH = 200;
+
+export const photoSchema = z
+  .object({
+    id: idSchema,
+    reportId: idSchema,
+    attachmentRef: z.string(),
+    caption: z.string().nullable(),
+    takenAt: timestampSchema,
+    uploadState: z.literal('uploaded'),
+    createdBy: z.string().describe("The technician's display name"),
+    sizeBytes: z.int(),
+  })
+  .openapi('ReportPhoto');
+
+export const photoFieldsSchema = z.object({
+  id: idSchema,
+  takenAt: timestampSchema,
+  caption: createTextSchema(MAX_CAPTION_LENGTH).optional(),
+});
+
+export const photoParametersSchema = z.object({ id: idSchema, pid: idSchema });
+
+export const photoSizeSchema = z.enum(['thumbnail', 'original']).openapi('PhotoSize');

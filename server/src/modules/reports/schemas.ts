@@ -1,0 +1,107 @@
+import { z } from '@hono/zod-openapi';
+import {
+  createPageSchema,
+  createTextSchema,
+  cursorSchema,
+  idSchema,
+  nameSchema,
+  timestampSchema,
+} from '../../http/schemas.js';
+import { alarmSchema } from '../alarms/schemas.js';
+import { measurementSchema } from '../measurements/schemas.js';
+import { photoSchema } from '../photos/schemas.js';
+
+const MAX_FINDINGS_LENGTH = 20_000;
+const MAX_CHECKLIST_LENGTH = 200;
+
+const reportTypeSchema = z.enum(['installation', 'service']).openapi('ReportType');
+const reportStatusSchema = z.enum(['open', 'submitted', 'closed']).openapi('ReportStatus');
+const findingsSchema = createTextSchema(MAX_FINDINGS_LENGTH);
+const checklistItemSchema = z
+  .object({ label: nameSchema, done: z.boolean() })
+  .openapi('ChecklistItem');
+
+function createChecklistSchema<Item extends z.ZodType<{ label: string }>>(itemSchema: Item) {
+  return z
+    .array(itemSchema)
+    .max(MAX_CHECKLIST_LENGTH)
+    .refine(
+      items => new Set(items.map(item => item.label)).size === items.length,
+      'expected unique labels',
+    );
+}
+
+export const reportSchema = z
+  .object({
+    id: idSchema,
+    systemId: idSchema,
+    systemName: z.string(),
+    type: reportTypeSchema,
+    status: reportStatusSchema,
+    title: z.string(),
+    findings: z.string(),
+    checklist: z.array(checklistItemSchema),
+    photos: z.array(photoSchema),
+    measurements: z
+      .array(measurementSchema)
+      .describe('While open, the points with a reference value; once submitted, every point'),
+    alarm: z.union([alarmSchema, z.null()]).describe('The alarm that the report was started from'),
+    version: z.int().describe('Increases with every change to the report'),
+    createdBy: z.string().describe('A display name'),
+    createdByUserId: idSchema.nullable().describe('Null when the platform created the report'),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    firstEditedAt: timestampSchema
+      .nullable()
+      .describe("When the server received a technician's first change"),
+    arrivedAt: timestampSchema.nullable(),
+    finishedAt: timestampSchema.nullable(),
+    submittedBy: z.string().nullable().describe('A display name'),
+    submittedAt: timestampSchema.nullable(),
+    pdfDocumentId: idSchema.nullable(),
+  })
+  .openapi('Report');
+
+export const reportPageSchema = createPageSchema(reportSchema)
+  .extend({
+    statusCounts: z
+      .object({ open: z.int(), submitted: z.int(), closed: z.int() })
+      .openapi('StatusCounts', {
+        description: 'Applies the `type` and `systemId` filters, not `status`',
+      }),
+  })
+  .openapi('ReportPage');
+
+export const reportQuerySchema = z.object({
+  status: reportStatusSchema.optional(),
+  type: reportTypeSchema.optional(),
+  systemId: idSchema.optional(),
+  cursor: cursorSchema.optional(),
+});
+
+const reportDefinitionSchema = z.object({
+  systemId: idSchema,
+  type: reportTypeSchema,
+  title: nameSchema,
+  checklist: createChecklistSchema(z.object({ label: nameSchema })),
+});
+
+export const newReportSchema = reportDefinitionSchema
+  .extend({ id: idSchema, alarmId: idSchema.optional(), createdAt: timestampSchema.optional() })
+  .openapi('NewReport');
+
+export const platformReportInputSchema = reportDefinitionSchema
+  .extend({ createdBy: nameSchema, createdAt: timestampSchema.optional() })
+  .openapi('PlatformReportInput');
+
+export const reportPatchSchema = z
+  .object({
+    findings: findingsSchema.optional(),
+    previousFindings: findingsSchema.optional(),
+    checklist: createChecklistSchema(checklistItemSchema).optional(),
+  })
+  .openapi('ReportPatch');
+
+export const visitTimesSchema = z
+  .object({ arrivedAt: timestampSchema.optional(), finishedAt: timestampSchema.optional() })
+  .openapi('VisitTimes');

@@ -1,0 +1,119 @@
+import { z } from '@hono/zod-openapi';
+import {
+  createListSchema,
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  timestampSchema,
+} from '../../http/schemas.js';
+
+const MAX_COMPONENT_COUNT = 200;
+const MAX_POINT_COUNT = 200;
+
+export const pointStatusSchema = z.enum(['ok', 'warning', 'alarm']).openapi('PointStatus');
+
+export const systemStatusSchema = z
+  .enum(['ok', 'warning', 'alarm', 'offline'])
+  .openapi('SystemStatus');
+
+export const limitsSchema = z
+  .object({
+    warnLow: z.number().nullable(),
+    warnHigh: z.number().nullable(),
+    alarmLow: z.number().nullable(),
+    alarmHigh: z.number().nullable(),
+  })
+  .openapi('Limits');
+
+export const readingSchema = z
+  .object({ ts: timestampSchema, value: z.number() })
+  .openapi('Reading');
+
+export const pointSchema = limitsSchema
+  .extend({
+    id: idSchema,
+    systemId: idSchema,
+    name: z.string(),
+    unit: z.string(),
+    decimalPlaces: z.int(),
+    latestReading: z.union([readingSchema, z.null()]),
+    status: z.union([pointStatusSchema, z.null()]),
+    isStale: z
+      .boolean()
+      .describe('The system is live, but this point has been silent for over 15 minutes'),
+  })
+  .openapi('MeasuringPoint');
+
+const systemSummarySchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    serialNumber: z.string(),
+    systemType: z.string(),
+    addressText: z.string(),
+    status: systemStatusSchema,
+    lastSeenAt: timestampSchema
+      .nullable()
+      .describe('Null until the first reading; the status is then offline'),
+    openReportCount: z.int(),
+    stalePointCount: z.int(),
+  })
+  .openapi('SystemSummary');
+
+const componentSchema = z
+  .object({
+    id: idSchema,
+    systemId: idSchema,
+    name: z.string(),
+    componentType: z.string(),
+    serialNumber: z.string().nullable(),
+    partNumber: z.string().nullable(),
+  })
+  .openapi('SystemComponent');
+
+export const systemSchema = systemSummarySchema
+  .extend({
+    orgId: idSchema,
+    installDate: z.iso.date(),
+    customerName: z.string(),
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    qrCode: z.string(),
+    components: z.array(componentSchema),
+  })
+  .openapi('System');
+
+export const systemListSchema = createListSchema(systemSummarySchema).openapi('SystemList');
+
+export const pointListSchema = createListSchema(pointSchema).openapi('PointList');
+
+const componentInputSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  componentType: nameSchema,
+  serialNumber: createTextSchema(200).nullish(),
+  partNumber: createTextSchema(200).nullish(),
+});
+
+const pointInputSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  unit: createTextSchema(20).trim(),
+  decimalPlaces: z.int().min(0).max(6).optional().describe('2 when omitted'),
+  ...limitsSchema.partial().shape,
+});
+
+export const systemInputSchema = z
+  .object({
+    name: nameSchema,
+    serialNumber: nameSchema,
+    systemType: nameSchema,
+    installDate: z.iso.date(),
+    customerName: createTextSchema(200).trim(),
+    addressText: createTextSchema(500).trim(),
+    lat: z.number().min(-90).max(90).nullish(),
+    lng: z.number().min(-180).max(180).nullish(),
+    components: z.array(componentInputSchema).max(MAX_COMPONENT_COUNT),
+    points: z.array(pointInputSchema).max(MAX_POINT_COUNT),
+  })
+  .openapi('SystemInput');
