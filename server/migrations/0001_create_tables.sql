@@ -17,6 +17,31 @@ CREATE TABLE "token_pairs" (
 );
 --> statement-breakpoint
 ALTER TABLE "token_pairs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "documents" (
+	"org_id" text NOT NULL,
+	"id" text NOT NULL,
+	"system_id" text NOT NULL,
+	"category" text NOT NULL,
+	"title" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"attachment_ref" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "documents_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "documents_attachment_ref_unique" UNIQUE("attachment_ref")
+);
+--> statement-breakpoint
+ALTER TABLE "documents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"org_id" text NOT NULL,
+	"user_id" text NOT NULL,
+	"key" text NOT NULL,
+	"operation" text NOT NULL,
+	"resource_id" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "idempotency_keys_org_id_user_id_key_pk" PRIMARY KEY("org_id","user_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "api_keys" (
 	"id" text PRIMARY KEY NOT NULL,
 	"org_id" text NOT NULL,
@@ -35,6 +60,50 @@ CREATE TABLE "organizations" (
 );
 --> statement-breakpoint
 ALTER TABLE "organizations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "photos" (
+	"org_id" text NOT NULL,
+	"report_id" text NOT NULL,
+	"id" text NOT NULL,
+	"attachment_ref" uuid NOT NULL,
+	"thumbnail_ref" uuid NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"caption" text,
+	"taken_at" timestamp (3) with time zone NOT NULL,
+	"created_by" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"removed_at" timestamp (3) with time zone,
+	CONSTRAINT "photos_org_id_report_id_id_pk" PRIMARY KEY("org_id","report_id","id"),
+	CONSTRAINT "photos_attachment_ref_unique" UNIQUE("attachment_ref"),
+	CONSTRAINT "photos_thumbnail_ref_unique" UNIQUE("thumbnail_ref")
+);
+--> statement-breakpoint
+ALTER TABLE "photos" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reports" (
+	"org_id" text NOT NULL,
+	"id" text NOT NULL,
+	"system_id" text NOT NULL,
+	"type" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"title" text NOT NULL,
+	"findings" text DEFAULT '' NOT NULL,
+	"checklist" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"measurements" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"alarm_id" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_by" text NOT NULL,
+	"created_by_user_id" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"first_edited_at" timestamp (3) with time zone,
+	"arrived_at" timestamp (3) with time zone,
+	"finished_at" timestamp (3) with time zone,
+	"submitted_by" text,
+	"submitted_at" timestamp (3) with time zone,
+	"pdf_document_id" text,
+	CONSTRAINT "reports_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "reports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "components" (
 	"org_id" text NOT NULL,
 	"system_id" text NOT NULL,
@@ -81,6 +150,12 @@ CREATE TABLE "systems" (
 );
 --> statement-breakpoint
 ALTER TABLE "systems" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "unreferenced_files" (
+	"attachment_ref" uuid PRIMARY KEY NOT NULL,
+	"detected_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "unreferenced_files" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "users" (
 	"org_id" text NOT NULL,
 	"id" text NOT NULL,
@@ -96,18 +171,34 @@ CREATE TABLE "users" (
 ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_session_fk" FOREIGN KEY ("org_id","session_id") REFERENCES "public"."sessions"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_system_fk" FOREIGN KEY ("org_id","system_id") REFERENCES "public"."systems"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_report_fk" FOREIGN KEY ("org_id","report_id") REFERENCES "public"."reports"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_system_fk" FOREIGN KEY ("org_id","system_id") REFERENCES "public"."systems"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_creator_fk" FOREIGN KEY ("org_id","created_by_user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_pdf_document_fk" FOREIGN KEY ("org_id","pdf_document_id") REFERENCES "public"."documents"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "components" ADD CONSTRAINT "components_system_fk" FOREIGN KEY ("org_id","system_id") REFERENCES "public"."systems"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points" ADD CONSTRAINT "points_system_fk" FOREIGN KEY ("org_id","system_id") REFERENCES "public"."systems"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "systems" ADD CONSTRAINT "systems_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("org_id","user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_session_index" ON "token_pairs" USING btree ("org_id","session_id");--> statement-breakpoint
+CREATE INDEX "documents_system_index" ON "documents" USING btree ("org_id","system_id");--> statement-breakpoint
+CREATE INDEX "reports_created_at_index" ON "reports" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_status_index" ON "reports" USING btree ("org_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_count_index" ON "reports" USING btree ("org_id","status","system_id","type");--> statement-breakpoint
+CREATE INDEX "reports_system_index" ON "reports" USING btree ("org_id","system_id","submitted_at");--> statement-breakpoint
+CREATE INDEX "reports_pdf_document_index" ON "reports" USING btree ("org_id","pdf_document_id");--> statement-breakpoint
 CREATE INDEX "points_system_index" ON "points" USING btree ("org_id","system_id");--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "sessions" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("sessions"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("sessions"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "token_pairs" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("token_pairs"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("token_pairs"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "documents" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("documents"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("documents"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "idempotency_keys" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("idempotency_keys"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("idempotency_keys"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "api_keys" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("api_keys"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("api_keys"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "organizations" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("organizations"."id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("organizations"."id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "photos" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("photos"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("photos"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "reports" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("reports"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("reports"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "components" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("components"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("components"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "points" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("points"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("points"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "systems" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("systems"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("systems"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint

@@ -32,3 +32,6 @@ export const sensorSnapshotSchema = z
   .openapi('SensorSnapshot');
 
 export const measurementParametersSchema = z.object({ id: idSchema, pointId: idSchema });
+
+export type Measurement = z.infer<typeof measurementSchema>;
+export type ReferenceInput = z.infer<typeof referenceInputSchema>;
