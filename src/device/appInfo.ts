@@ -1,0 +1,5 @@
+export interface AppInfo {
+  platform: 'android' | 'ios';
+  version: string;
+  buildNumber: string;
+}

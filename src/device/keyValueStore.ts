@@ -1,0 +1,6 @@
+/** Unencrypted storage for settings. Uninstalling the app deletes it. */
+export interface KeyValueStore {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}

@@ -1,0 +1,4 @@
+export interface Lifecycle {
+  isInForeground: () => boolean;
+  subscribe: (onChange: (isInForeground: boolean) => void) => () => void;
+}
