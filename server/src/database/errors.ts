@@ -37,3 +37,9 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   const { code = '' } = cause as NodeJS.ErrnoException;
   return SOCKET_ERROR_CODES.includes(code) || CONNECTION_MESSAGE_PATTERN.test(cause.message);
 }
+
+/** SQLSTATE class 28: the user name or password of the connection is wrong. */
+export function isConnectionRejected(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  return cause instanceof pg.DatabaseError && cause.code?.startsWith('28') === true;
+}

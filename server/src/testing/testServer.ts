@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { getRequestListener } from '@hono/node-server';
@@ -8,14 +6,14 @@ import { afterAll, inject } from 'vitest';
 import { createApp } from '../app.js';
 import { parseConfig } from '../config.js';
 import { createDatabase } from '../database/client.js';
+import { openListener } from '../http/listener.js';
 import { createLogger } from '../logger.js';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Serves the app on a loopback port until the end of the test file. Call it at the top level. */
 export async function startTestServer(environment: Record<string, string> = {}) {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
+  const listener = await openListener('127.0.0.1', 0);
   const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
   const config = parseConfig({
     DATABASE_URL: inject('databaseUrl'),
