@@ -1,8 +1,55 @@
+CREATE TYPE "public"."point_status" AS ENUM('ok', 'warning', 'alarm');--> statement-breakpoint
+CREATE TABLE "alarms" (
+	"org_id" text NOT NULL,
+	"id" text NOT NULL,
+	"system_id" text NOT NULL,
+	"point_id" text NOT NULL,
+	"direction" text NOT NULL,
+	"limit_value" double precision NOT NULL,
+	"extreme_value" double precision NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"recovery_started_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"acknowledged_by" text,
+	"acknowledged_at" timestamp (3) with time zone,
+	CONSTRAINT "alarms_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "alarms" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "authorization_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"org_id" text NOT NULL,
+	"user_id" text NOT NULL,
+	"credential_version" integer NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"code_challenge" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "authorization_codes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "password_links" (
+	"org_id" text NOT NULL,
+	"user_id" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "password_links_org_id_user_id_pk" PRIMARY KEY("org_id","user_id"),
+	CONSTRAINT "password_links_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+ALTER TABLE "password_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+ALTER TABLE "rate_limits" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"org_id" text NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
+	"redeemed_token_hash" text,
 	CONSTRAINT "sessions_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
@@ -11,6 +58,7 @@ CREATE TABLE "token_pairs" (
 	"access_token_hash" text PRIMARY KEY NOT NULL,
 	"access_token_expires_at" timestamp (3) with time zone NOT NULL,
 	"refresh_token_hash" text NOT NULL,
+	"parent_token_hash" text,
 	"org_id" text NOT NULL,
 	"session_id" uuid NOT NULL,
 	CONSTRAINT "token_pairs_refresh_token_hash_unique" UNIQUE("refresh_token_hash")
@@ -31,6 +79,42 @@ CREATE TABLE "documents" (
 );
 --> statement-breakpoint
 ALTER TABLE "documents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "event_counters" (
+	"org_id" text PRIMARY KEY NOT NULL,
+	"last_sequence_number" bigint NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "event_counters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "events" (
+	"org_id" text NOT NULL,
+	"sequence_number" bigint NOT NULL,
+	"id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"system_id" text NOT NULL,
+	"system_status" text NOT NULL,
+	"report_id" text,
+	"alarm_id" text,
+	"point_id" text,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"caused_by_user_id" text,
+	"is_notification_suppressed" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "events_org_id_sequence_number_pk" PRIMARY KEY("org_id","sequence_number")
+);
+--> statement-breakpoint
+ALTER TABLE "events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "push_registrations" (
+	"org_id" text NOT NULL,
+	"session_id" uuid NOT NULL,
+	"device_token" text NOT NULL,
+	"platform" text NOT NULL,
+	"categories" text[] NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "push_registrations_org_id_session_id_pk" PRIMARY KEY("org_id","session_id")
+);
+--> statement-breakpoint
+ALTER TABLE "push_registrations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"org_id" text NOT NULL,
 	"user_id" text NOT NULL,
@@ -60,6 +144,38 @@ CREATE TABLE "organizations" (
 );
 --> statement-breakpoint
 ALTER TABLE "organizations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "latest_readings" (
+	"org_id" text NOT NULL,
+	"point_id" text NOT NULL,
+	"system_id" text NOT NULL,
+	"ts" timestamp (3) with time zone NOT NULL,
+	"value" double precision NOT NULL,
+	"status" "point_status",
+	CONSTRAINT "latest_readings_org_id_point_id_pk" PRIMARY KEY("org_id","point_id")
+);
+--> statement-breakpoint
+ALTER TABLE "latest_readings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reading_rollups" (
+	"org_id" text NOT NULL,
+	"point_id" text NOT NULL,
+	"bucket_start" timestamp (3) with time zone NOT NULL,
+	"min" double precision NOT NULL,
+	"max" double precision NOT NULL,
+	"sum" double precision NOT NULL,
+	"reading_count" integer NOT NULL,
+	CONSTRAINT "reading_rollups_org_id_point_id_bucket_start_pk" PRIMARY KEY("org_id","point_id","bucket_start")
+);
+--> statement-breakpoint
+ALTER TABLE "reading_rollups" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "readings" (
+	"org_id" text NOT NULL,
+	"point_id" text NOT NULL,
+	"ts" timestamp (3) with time zone NOT NULL,
+	"value" double precision NOT NULL,
+	CONSTRAINT "readings_pk" PRIMARY KEY("org_id","point_id","ts")
+);
+--> statement-breakpoint
+ALTER TABLE "readings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "photos" (
 	"org_id" text NOT NULL,
 	"report_id" text NOT NULL,
@@ -70,7 +186,7 @@ CREATE TABLE "photos" (
 	"caption" text,
 	"taken_at" timestamp (3) with time zone NOT NULL,
 	"created_by" text NOT NULL,
-	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"sort_index" integer NOT NULL,
 	"removed_at" timestamp (3) with time zone,
 	CONSTRAINT "photos_org_id_report_id_id_pk" PRIMARY KEY("org_id","report_id","id"),
 	CONSTRAINT "photos_attachment_ref_unique" UNIQUE("attachment_ref"),
@@ -145,6 +261,8 @@ CREATE TABLE "systems" (
 	"address_text" text NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
+	"offline_detected_at" timestamp (3) with time zone,
+	"offline_notified_at" timestamp (3) with time zone,
 	"archived_at" timestamp (3) with time zone,
 	CONSTRAINT "systems_org_id_id_unique" UNIQUE("org_id","id")
 );
@@ -163,40 +281,63 @@ CREATE TABLE "users" (
 	"display_name" text NOT NULL,
 	"role" text NOT NULL,
 	"password_hash" text,
+	"credential_version" integer DEFAULT 0 NOT NULL,
 	"disabled" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "users_org_id_id_pk" PRIMARY KEY("org_id","id"),
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
 ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "alarms" ADD CONSTRAINT "alarms_system_fk" FOREIGN KEY ("org_id","system_id") REFERENCES "public"."systems"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alarms" ADD CONSTRAINT "alarms_point_fk" FOREIGN KEY ("org_id","point_id") REFERENCES "public"."points"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_links" ADD CONSTRAINT "password_links_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_session_fk" FOREIGN KEY ("org_id","session_id") REFERENCES "public"."sessions"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_system_fk" FOREIGN KEY ("org_id","system_id") REFERENCES "public"."systems"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_counters" ADD CONSTRAINT "event_counters_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_system_fk" FOREIGN KEY ("org_id","system_id") REFERENCES "public"."systems"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_fk" FOREIGN KEY ("org_id","session_id") REFERENCES "public"."sessions"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "latest_readings" ADD CONSTRAINT "latest_readings_point_fk" FOREIGN KEY ("org_id","point_id") REFERENCES "public"."points"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "latest_readings" ADD CONSTRAINT "latest_readings_system_fk" FOREIGN KEY ("org_id","system_id") REFERENCES "public"."systems"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_report_fk" FOREIGN KEY ("org_id","report_id") REFERENCES "public"."reports"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_system_fk" FOREIGN KEY ("org_id","system_id") REFERENCES "public"."systems"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_creator_fk" FOREIGN KEY ("org_id","created_by_user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_alarm_fk" FOREIGN KEY ("org_id","alarm_id") REFERENCES "public"."alarms"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_pdf_document_fk" FOREIGN KEY ("org_id","pdf_document_id") REFERENCES "public"."documents"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "components" ADD CONSTRAINT "components_system_fk" FOREIGN KEY ("org_id","system_id") REFERENCES "public"."systems"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points" ADD CONSTRAINT "points_system_fk" FOREIGN KEY ("org_id","system_id") REFERENCES "public"."systems"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "systems" ADD CONSTRAINT "systems_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "alarms_active_unique" ON "alarms" USING btree ("org_id","system_id","point_id") WHERE "alarms"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "alarms_history_index" ON "alarms" USING btree ("org_id","system_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("org_id","user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_session_index" ON "token_pairs" USING btree ("org_id","session_id");--> statement-breakpoint
 CREATE INDEX "documents_system_index" ON "documents" USING btree ("org_id","system_id");--> statement-breakpoint
+CREATE INDEX "latest_readings_system_index" ON "latest_readings" USING btree ("org_id","system_id");--> statement-breakpoint
 CREATE INDEX "reports_created_at_index" ON "reports" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_status_index" ON "reports" USING btree ("org_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_count_index" ON "reports" USING btree ("org_id","status","system_id","type");--> statement-breakpoint
 CREATE INDEX "reports_system_index" ON "reports" USING btree ("org_id","system_id","submitted_at");--> statement-breakpoint
 CREATE INDEX "reports_pdf_document_index" ON "reports" USING btree ("org_id","pdf_document_id");--> statement-breakpoint
 CREATE INDEX "points_system_index" ON "points" USING btree ("org_id","system_id");--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "alarms" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("alarms"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("alarms"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "authorization_codes" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("authorization_codes"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("authorization_codes"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "password_links" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("password_links"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("password_links"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "sessions" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("sessions"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("sessions"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "token_pairs" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("token_pairs"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("token_pairs"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "documents" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("documents"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("documents"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "event_counters" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("event_counters"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("event_counters"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "events" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("events"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("events"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "push_registrations" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("push_registrations"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("push_registrations"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "idempotency_keys" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("idempotency_keys"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("idempotency_keys"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "api_keys" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("api_keys"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("api_keys"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "organizations" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("organizations"."id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("organizations"."id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "latest_readings" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("latest_readings"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("latest_readings"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "reading_rollups" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("reading_rollups"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("reading_rollups"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "readings" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("readings"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("readings"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "photos" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("photos"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("photos"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "reports" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("reports"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("reports"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "components" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("components"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("components"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint

@@ -28,6 +28,9 @@ export const systems = pgTable(
     addressText: text().notNull(),
     lat: doublePrecision(),
     lng: doublePrecision(),
+    /** Set from a `system_offline` event until the matching `system_online` event. */
+    offlineDetectedAt: createTimestampColumn(),
+    offlineNotifiedAt: createTimestampColumn(),
     archivedAt: createTimestampColumn(),
   },
   table => [

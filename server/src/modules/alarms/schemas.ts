@@ -20,3 +20,5 @@ export const alarmSchema = z
   .openapi('Alarm');
 
 export const alarmPageSchema = createPageSchema(alarmSchema).openapi('AlarmPage');
+
+export type Alarm = z.infer<typeof alarmSchema>;

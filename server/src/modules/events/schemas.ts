@@ -51,3 +51,9 @@ export const pushRegistrationSchema = z
     categories: z.array(z.enum(['reports', 'alarms']).openapi('PushCategory')).max(2),
   })
   .openapi('PushRegistration');
+
+export type EventType = z.infer<typeof eventTypeSchema>;
+export type EventPage = z.infer<typeof eventPageSchema>;
+export type EventQuery = z.infer<typeof eventQuerySchema>;
+export type PushRegistration = z.infer<typeof pushRegistrationSchema>;
+export type PushCategory = PushRegistration['categories'][number];

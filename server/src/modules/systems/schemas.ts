@@ -117,3 +117,12 @@ export const systemInputSchema = z
     points: z.array(pointInputSchema).max(MAX_POINT_COUNT),
   })
   .openapi('SystemInput');
+
+export type PointStatus = z.infer<typeof pointStatusSchema>;
+export type SystemStatus = z.infer<typeof systemStatusSchema>;
+export type Limits = z.infer<typeof limitsSchema>;
+export type Reading = z.infer<typeof readingSchema>;
+export type MeasuringPoint = z.infer<typeof pointSchema>;
+export type SystemSummary = z.infer<typeof systemSummarySchema>;
+export type System = z.infer<typeof systemSchema>;
+export type SystemInput = z.infer<typeof systemInputSchema>;

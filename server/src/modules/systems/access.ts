@@ -1,0 +1,33 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { systems } from '../../database/schema/systems.js';
+import type { TenantTransaction } from '../../database/tenant.js';
+import { createNotFoundError } from '../../http/errors.js';
+
+export type SystemRow = typeof systems.$inferSelect;
+
+function selectSystem(transaction: TenantTransaction, systemId: string) {
+  return transaction
+    .select()
+    .from(systems)
+    .where(and(eq(systems.id, systemId), isNull(systems.archivedAt)));
+}
+
+/** Throws a 404 for an unknown, foreign or archived system. */
+export async function requireSystem(
+  transaction: TenantTransaction,
+  systemId: string,
+): Promise<SystemRow> {
+  const [system] = await selectSystem(transaction, systemId);
+  if (!system) throw createNotFoundError('system', systemId);
+  return system;
+}
+
+/** Like `requireSystem`, and locks the row. The lock mode does not block foreign key checks. */
+export async function lockSystem(
+  transaction: TenantTransaction,
+  systemId: string,
+): Promise<SystemRow> {
+  const [system] = await selectSystem(transaction, systemId).for('no key update');
+  if (!system) throw createNotFoundError('system', systemId);
+  return system;
+}

@@ -1,0 +1,48 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { latestReadings } from '../../database/schema/readings.js';
+import { points } from '../../database/schema/systems.js';
+import type { TenantTransaction } from '../../database/tenant.js';
+import { equalsAny } from '../../database/unnest.js';
+import type { MeasuringPoint } from './schemas.js';
+import { isReadingStale } from './status.js';
+
+export const limitColumns = {
+  warnLow: points.warnLow,
+  warnHigh: points.warnHigh,
+  alarmLow: points.alarmLow,
+  alarmHigh: points.alarmHigh,
+};
+
+/** Lists the non-archived points of `systemIds`, in each system's configured order. */
+export async function listPoints(
+  transaction: TenantTransaction,
+  systemIds: string[],
+): Promise<MeasuringPoint[]> {
+  const now = new Date();
+  const rows = await transaction
+    .select({
+      id: points.id,
+      systemId: points.systemId,
+      name: points.name,
+      unit: points.unit,
+      decimalPlaces: points.decimalPlaces,
+      ...limitColumns,
+      status: latestReadings.status,
+      reading: { ts: latestReadings.ts, value: latestReadings.value },
+    })
+    .from(points)
+    .leftJoin(latestReadings, eq(latestReadings.pointId, points.id))
+    .where(and(equalsAny(points.systemId, systemIds), isNull(points.archivedAt)))
+    .orderBy(points.sortIndex);
+  const onlineSystemIds = new Set(
+    rows
+      .filter(row => row.reading && !isReadingStale(row.reading.ts, now))
+      .map(row => row.systemId),
+  );
+  return rows.map(({ reading, ...point }) => ({
+    ...point,
+    latestReading: reading && { ts: reading.ts.toISOString(), value: reading.value },
+    isStale:
+      reading !== null && isReadingStale(reading.ts, now) && onlineSystemIds.has(point.systemId),
+  }));
+}
