@@ -1,0 +1,67 @@
+import { waitForever } from './abortable';
+import { createDisk } from './disk';
+import type { Phone } from './phone';
+import type { PhoneState } from './phoneState';
+import type { Prompt } from './prompt';
+
+export type Launch = ReturnType<typeof startLaunch>;
+
+/** Starts a process on `phone`, and gives the fakes the means to stop working when it is killed. */
+export function startLaunch(phone: Phone) {
+  const signal = phone.startProcess();
+  const cleanups = new Set<() => void>();
+  signal.addEventListener('abort', () => cleanups.forEach(cleanup => cleanup()));
+
+  /** Makes `operation` an asynchronous native call, which never settles after termination. */
+  function createNativeCall<Parameters extends unknown[], Result>(
+    operation: (...parameters: Parameters) => Result | Promise<Result>,
+  ): (...parameters: Parameters) => Promise<Result> {
+    return async (...parameters) => {
+      if (signal.aborted) return waitForever();
+      try {
+        return await operation(...parameters);
+      } finally {
+        if (signal.aborted) await waitForever();
+      }
+    };
+  }
+
+  /** Reports each change of the selected value, until unsubscribed or terminated. */
+  function watchState<Value>(
+    selectValue: (state: PhoneState) => Value,
+    onChange: (value: Value) => void,
+  ): () => void {
+    let reportedValue = selectValue(phone.getState());
+    const unsubscribe = phone.subscribe(() => {
+      const value = selectValue(phone.getState());
+      if (signal.aborted || value === reportedValue) return;
+      reportedValue = value;
+      onChange(value);
+    });
+    cleanups.add(unsubscribe);
+    return unsubscribe;
+  }
+
+  /** Android reports the app as in the background while another activity covers it. */
+  async function openActivity<Request, Answer>(prompt: Prompt<Request, Answer>, request: Request) {
+    const { platform, isInForeground } = phone.getState();
+    if (platform === 'ios' || !isInForeground) return prompt.open(request);
+    const resumeApp = () => phone.setState({ isInForeground: true });
+    phone.setState({ isInForeground: false });
+    cleanups.add(resumeApp);
+    return prompt.open(request).finally(() => {
+      cleanups.delete(resumeApp);
+      resumeApp();
+    });
+  }
+
+  // In the preview `phone.disk` belongs to the parent frame, whose errors fail `instanceof Error`.
+  return {
+    phone,
+    signal,
+    disk: createDisk(phone),
+    createNativeCall,
+    watchState,
+    openActivity: createNativeCall(openActivity),
+  };
+}
