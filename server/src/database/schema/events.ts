@@ -49,7 +49,7 @@ export const pushRegistrations = pgTable(
     sessionId: uuid().notNull(),
     deviceToken: text().notNull(),
     platform: text({ enum: ['android', 'ios'] }).notNull(),
-    categories: text().$type<PushCategory>().array().notNull(),
+    categories: text().array().$type<PushCategory[]>().notNull(),
     updatedAt: createTimestampColumn().notNull(),
   },
   table => [

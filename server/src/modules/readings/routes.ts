@@ -11,6 +11,7 @@ import {
   chartRangeSchema,
   ingestResultSchema,
   readingBatchSchema,
+  readingEnvelopeSchema,
   readingSeriesSchema,
 } from './schemas.js';
 
@@ -38,4 +39,11 @@ export const ingestReadingsRoute = createRoute({
     200: describeJson(ingestResultSchema, 'The accepted readings are committed'),
     ...errorResponses,
   },
+});
+
+/** Serves the operation that `ingestReadingsRoute` documents. */
+export const ingestReadingEnvelopeRoute = createRoute({
+  ...ingestReadingsRoute,
+  hide: true,
+  request: { body: describeJsonBody(readingEnvelopeSchema) },
 });

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { systems } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
 import { createNotFoundError } from '../../http/errors.js';
@@ -30,4 +30,23 @@ export async function lockSystem(
   const [system] = await selectSystem(transaction, systemId).for('no key update');
   if (!system) throw createNotFoundError('system', systemId);
   return system;
+}
+
+export type LockedSystem = Awaited<ReturnType<typeof lockSystems>>[number];
+
+/** Locks the systems that match `condition`, in id order so that writers cannot deadlock. */
+export function lockSystems(transaction: TenantTransaction, condition: SQL | undefined) {
+  return transaction
+    .select({
+      id: systems.id,
+      name: systems.name,
+      addressText: systems.addressText,
+      offlineDetectedAt: systems.offlineDetectedAt,
+      offlineNotifiedAt: systems.offlineNotifiedAt,
+      archivedAt: systems.archivedAt,
+    })
+    .from(systems)
+    .where(condition)
+    .orderBy(systems.id)
+    .for('no key update');
 }

@@ -95,26 +95,50 @@ const componentInputSchema = z.object({
   partNumber: createTextSchema(200).nullish(),
 });
 
-const pointInputSchema = z.object({
-  id: idSchema,
-  name: nameSchema,
-  unit: createTextSchema(20).trim(),
-  decimalPlaces: z.int().min(0).max(6).optional().describe('2 when omitted'),
-  ...limitsSchema.partial().shape,
-});
+function checkLimitOrder(point: Partial<Limits> & { id: string }, context: z.RefinementCtx): void {
+  for (const lowName of ['warnLow', 'alarmLow'] as const) {
+    for (const highName of ['warnHigh', 'alarmHigh'] as const) {
+      const low = point[lowName] ?? -Infinity;
+      const high = point[highName] ?? Infinity;
+      if (low > high) {
+        context.addIssue(`point "${point.id}" has ${lowName} ${low} above ${highName} ${high}`);
+      }
+    }
+  }
+}
+
+function checkUniqueIds(items: { id: string }[], context: z.RefinementCtx): void {
+  const seenIds = new Set<string>();
+  for (const { id } of items) {
+    if (seenIds.has(id)) context.addIssue(`duplicate id "${id}"`);
+    seenIds.add(id);
+  }
+}
+
+const pointInputSchema = z
+  .object({
+    id: idSchema,
+    name: nameSchema,
+    unit: createTextSchema(20).trim(),
+    decimalPlaces: z.int().min(0).max(6).optional().describe('2 when omitted'),
+    ...limitsSchema.partial().shape,
+  })
+  .superRefine(checkLimitOrder);
 
 export const systemInputSchema = z
   .object({
     name: nameSchema,
     serialNumber: nameSchema,
     systemType: nameSchema,
-    installDate: z.iso.date(),
+    installDate: z.iso
+      .date()
+      .refine(date => date >= '1900' && date < '2200', 'expected a year from 1900 to 2199'),
     customerName: createTextSchema(200).trim(),
     addressText: createTextSchema(500).trim(),
     lat: z.number().min(-90).max(90).nullish(),
     lng: z.number().min(-180).max(180).nullish(),
-    components: z.array(componentInputSchema).max(MAX_COMPONENT_COUNT),
-    points: z.array(pointInputSchema).max(MAX_POINT_COUNT),
+    components: z.array(componentInputSchema).max(MAX_COMPONENT_COUNT).superRefine(checkUniqueIds),
+    points: z.array(pointInputSchema).max(MAX_POINT_COUNT).superRefine(checkUniqueIds),
   })
   .openapi('SystemInput');
 

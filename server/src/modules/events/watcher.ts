@@ -1,0 +1,105 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { eventCounters } from '../../database/schema/events.js';
+import type { Tenant } from '../../database/tenant.js';
+import { equalsAny } from '../../database/unnest.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { EventPosition } from './log.js';
+import { readEventBatch, type EventBatch } from './page.js';
+
+const POLL_INTERVAL_MS = 100;
+
+interface WaitRequest {
+  tenant: Tenant;
+  position: EventPosition;
+  sessionIds: string[];
+  timeoutMs: number;
+  signal: AbortSignal;
+}
+
+interface Waiter extends WaitRequest {
+  resolve(batch: EventBatch | null): void;
+  reject(error: unknown): void;
+}
+
+/** Groups waiters by organisation and cursor. */
+function groupWaiters(waiters: Waiter[]): [Waiter, ...Waiter[]][] {
+  const groups = new Map<string, [Waiter, ...Waiter[]]>();
+  for (const waiter of waiters) {
+    const key = `${waiter.tenant.orgId}/${waiter.position.sequenceNumber}/${waiter.position.id}`;
+    const group = groups.get(key);
+    if (group) group.push(waiter);
+    else groups.set(key, [waiter]);
+  }
+  return [...groups.values()];
+}
+
+/** Answers every waiter of `group` from one read. */
+async function deliverEvents(group: [Waiter, ...Waiter[]]): Promise<void> {
+  const [{ tenant, position }] = group;
+  const sessionIds = group.flatMap(waiter => waiter.sessionIds);
+  try {
+    const batch = await tenant.runTransaction(transaction =>
+      readEventBatch(transaction, position, sessionIds),
+    );
+    for (const waiter of group) waiter.resolve(batch);
+  } catch (error) {
+    for (const waiter of group) waiter.reject(error);
+  }
+}
+
+/**
+ * Lets requests wait for events without holding a connection. While any request waits, one query
+ * in each interval reads the event counters of all their organisations.
+ */
+export function createEventWatcher({ database, shutdownSignal }: Dependencies) {
+  const waiters = new Set<Waiter>();
+  let isPolling = false;
+  shutdownSignal.addEventListener('abort', () => waiters.forEach(waiter => waiter.resolve(null)));
+
+  async function listWaitersWithEvents(): Promise<Waiter[]> {
+    // Copied before the query, because a later waiter's position can be newer than its result.
+    const candidates = [...waiters];
+    const orgIds = [...new Set(candidates.map(waiter => waiter.tenant.orgId))];
+    const rows = await database
+      .select()
+      .from(eventCounters)
+      .where(equalsAny(eventCounters.orgId, orgIds));
+    const counters = new Map(rows.map(row => [row.orgId, row.lastSequenceNumber]));
+    return candidates.filter(
+      ({ tenant, position }) => (counters.get(tenant.orgId) ?? 0) !== position.sequenceNumber,
+    );
+  }
+
+  async function pollCounters(): Promise<void> {
+    isPolling = true;
+    await sleep(POLL_INTERVAL_MS);
+    while (waiters.size > 0) {
+      try {
+        await Promise.all(groupWaiters(await listWaitersWithEvents()).map(deliverEvents));
+      } catch (error) {
+        for (const waiter of waiters) waiter.reject(error);
+      }
+      await sleep(POLL_INTERVAL_MS);
+    }
+    isPolling = false;
+  }
+
+  /** Resolves with null after `timeoutMs`, when `signal` aborts, or at shutdown. */
+  async function waitForEvents(request: WaitRequest): Promise<EventBatch | null> {
+    if (shutdownSignal.aborted || request.signal.aborted) return null;
+    let waiter: Waiter;
+    let timeout: NodeJS.Timeout;
+    return new Promise<EventBatch | null>((resolve, reject) => {
+      waiter = { ...request, resolve, reject };
+      timeout = setTimeout(() => resolve(null), request.timeoutMs);
+      request.signal.addEventListener('abort', () => resolve(null));
+      waiters.add(waiter);
+      if (!isPolling) void pollCounters();
+    }).finally(() => {
+      clearTimeout(timeout);
+      waiters.delete(waiter);
+    });
+  }
+
+  return { waitForEvents };
+}

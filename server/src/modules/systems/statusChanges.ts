@@ -1,0 +1,67 @@
+import { systems } from '../../database/schema/systems.js';
+import type { TenantTransaction } from '../../database/tenant.js';
+import { equalsAny } from '../../database/unnest.js';
+import type { NewEvent } from '../events/append.js';
+import type { LockedSystem } from './access.js';
+import { loadSystemStatuses } from './activity.js';
+import { saveLatestReadings, type PointUpdate } from './pointStates.js';
+import type { PointStatus } from './schemas.js';
+import { getPointStatus, isReadingStale } from './status.js';
+import { createSystemEvent } from './systemEvents.js';
+
+const STATUS_DESCRIPTIONS: Record<PointStatus, string> = {
+  ok: 'is OK',
+  warning: 'has a warning',
+  alarm: 'is in alarm',
+};
+
+function canChangeSystemStatus({ point, reading }: PointUpdate, now: Date): boolean {
+  const { latestReading } = point;
+  return (
+    !latestReading ||
+    isReadingStale(latestReading.ts, now) ||
+    getPointStatus(latestReading.value, point) !== getPointStatus(reading.value, point)
+  );
+}
+
+/** Stores the new latest readings, and returns an event for each system whose status they change. */
+export async function applyPointUpdates(
+  transaction: TenantTransaction,
+  lockedSystems: LockedSystem[],
+  updates: PointUpdate[],
+  now: Date,
+): Promise<NewEvent[]> {
+  const updatedIds = new Set(
+    updates.filter(update => canChangeSystemStatus(update, now)).map(({ point }) => point.systemId),
+  );
+  const candidates = lockedSystems.filter(
+    system => system.offlineDetectedAt || updatedIds.has(system.id),
+  );
+  const candidateIds = candidates.map(system => system.id);
+  const getPreviousStatus = await loadSystemStatuses(transaction, candidateIds, now);
+  await saveLatestReadings(transaction, updates);
+  const getStatus = await loadSystemStatuses(transaction, candidateIds, now);
+
+  const statusEvents = candidates.flatMap(system => {
+    const systemStatus = getStatus(system.id);
+    if (systemStatus === 'offline') return [];
+    if (system.offlineDetectedAt) {
+      return { ...createSystemEvent('system_online', system, 'is back online'), systemStatus };
+    }
+    if (systemStatus === getPreviousStatus(system.id)) return [];
+    return {
+      ...createSystemEvent('system_changed', system, STATUS_DESCRIPTIONS[systemStatus]),
+      systemStatus,
+    };
+  });
+  const onlineIds = statusEvents
+    .filter(event => event.type === 'system_online')
+    .map(event => event.systemId);
+  if (onlineIds.length > 0) {
+    await transaction
+      .update(systems)
+      .set({ offlineDetectedAt: null })
+      .where(equalsAny(systems.id, onlineIds));
+  }
+  return statusEvents;
+}
