@@ -7,6 +7,7 @@ import { createDatabase } from './database/client.js';
 import { assertNoPendingMigrations } from './database/migrate.js';
 import { exitWithError } from './fatalError.js';
 import { drainListener, openListener } from './http/listener.js';
+import { createAuthJobs } from './jobs/authJobs.js';
 import { startScheduler } from './jobs/scheduler.js';
 import { createLogger } from './logger.js';
 
@@ -29,7 +30,7 @@ async function main(): Promise<void> {
   const dependencies = { config, database, logger, shutdownSignal };
   const handleRequest = getRequestListener(createApp(dependencies).fetch);
   listener.on('request', (request, response) => void handleRequest(request, response));
-  const stopScheduler = startScheduler(dependencies, []);
+  const stopScheduler = startScheduler(dependencies, [...createAuthJobs(dependencies)]);
   logger.info({ host: config.host, port: (listener.address() as AddressInfo).port }, 'listening');
 
   await once(shutdownSignal, 'abort');

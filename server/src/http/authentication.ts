@@ -2,6 +2,7 @@ import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Context } from 'hono';
 import { createMiddleware } from 'hono/factory';
 import type { Database } from '../database/client.js';
+import { matchSession, matchUser } from '../database/joins.js';
 import { sessions, tokenPairs } from '../database/schema/auth.js';
 import { apiKeys } from '../database/schema/organizations.js';
 import { users } from '../database/schema/users.js';
@@ -32,15 +33,13 @@ export function authenticateUser(database: Database) {
       sessionId: sessions.id,
     })
     .from(tokenPairs)
-    .innerJoin(
-      sessions,
-      and(eq(sessions.orgId, tokenPairs.orgId), eq(sessions.id, tokenPairs.sessionId)),
-    )
-    .innerJoin(users, and(eq(users.orgId, sessions.orgId), eq(users.id, sessions.userId)))
+    .innerJoin(sessions, matchSession(tokenPairs))
+    .innerJoin(users, matchUser(sessions))
     .where(
       and(
         eq(tokenPairs.accessTokenHash, sql.placeholder('credentialHash')),
         gt(tokenPairs.accessTokenExpiresAt, sql`now()`),
+        gt(sessions.expiresAt, sql`now()`),
         eq(users.disabled, false),
       ),
     )

@@ -1,4 +1,4 @@
-import { boolean, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { createTenantPolicy } from './common.js';
 import { createOrgIdColumn } from './organizations.js';
 
@@ -12,6 +12,8 @@ export const users = pgTable(
     displayName: text().notNull(),
     role: text({ enum: ['technician', 'viewer'] }).notNull(),
     passwordHash: text(),
+    /** Incremented when the user's sessions are revoked, which voids sign-ins in progress. */
+    credentialVersion: integer().notNull().default(0),
     disabled: boolean().notNull().default(false),
   },
   table => [primaryKey({ columns: [table.orgId, table.id] }), createTenantPolicy(table.orgId)],

@@ -3,6 +3,13 @@ import { createTextSchema, idSchema, nameSchema, timestampSchema } from '../../h
 
 const roleSchema = z.enum(['technician', 'viewer']).openapi('Role');
 
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 200;
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+
+export const passwordSchema = createTextSchema(MAX_PASSWORD_LENGTH).min(MIN_PASSWORD_LENGTH);
+
 export const userSchema = z
   .object({
     id: idSchema,
@@ -16,13 +23,15 @@ export const userSchema = z
 
 export const userInputSchema = z
   .object({
-    email: z.string().trim().toLowerCase().max(254).pipe(z.email()),
+    email: emailSchema,
     displayName: nameSchema,
     role: roleSchema,
-    password: createTextSchema(200).min(8).optional(),
+    password: passwordSchema.optional(),
     disabled: z.boolean().optional(),
   })
   .openapi('UserInput');
+
+export type UserInput = z.infer<typeof userInputSchema>;
 
 export const passwordLinkSchema = z
   .object({ url: z.string(), expiresAt: timestampSchema })
