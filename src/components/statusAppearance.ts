@@ -1,0 +1,17 @@
+import type { SystemStatus } from '../networking/generated/api';
+import type { StatusTone } from '../theme/colors';
+import type { IconName } from './Icon';
+
+interface StatusAppearance {
+  label: string;
+  icon: IconName;
+  tone: StatusTone;
+}
+
+/** A status is always shown as an icon, a word and a color. */
+export const STATUS_APPEARANCE: Record<SystemStatus, StatusAppearance> = {
+  alarm: { label: 'Alarm', icon: 'bell', tone: 'alarm' },
+  warning: { label: 'Warning', icon: 'triangle-exclamation', tone: 'warning' },
+  offline: { label: 'Offline', icon: 'link-slash', tone: 'neutral' },
+  ok: { label: 'OK', icon: 'circle-check', tone: 'ok' },
+};
