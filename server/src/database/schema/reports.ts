@@ -9,6 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { Measurement } from '../../modules/measurements/schemas.js';
+import { alarms } from './alarms.js';
 import { createTenantPolicy, createTimestampColumn } from './common.js';
 import { documents } from './documents.js';
 import { createSystemForeignKey } from './systems.js';
@@ -52,6 +53,11 @@ export const reports = pgTable(
       foreignColumns: [users.orgId, users.id],
     }),
     foreignKey({
+      name: 'reports_alarm_fk',
+      columns: [table.orgId, table.alarmId],
+      foreignColumns: [alarms.orgId, alarms.id],
+    }),
+    foreignKey({
       name: 'reports_pdf_document_fk',
       columns: [table.orgId, table.pdfDocumentId],
       foreignColumns: [documents.orgId, documents.id],
@@ -77,7 +83,8 @@ export const photos = pgTable(
     caption: text(),
     takenAt: createTimestampColumn().notNull(),
     createdBy: text().notNull(),
-    createdAt: createTimestampColumn().notNull().defaultNow(),
+    /** The report's `version` before the upload, which gives the order of uploads. */
+    sortIndex: integer().notNull(),
     /** A removed photo's row is kept so that a replayed upload cannot add it again. */
     removedAt: createTimestampColumn(),
   },

@@ -26,3 +26,6 @@ export const documentFieldsSchema = z.object({
   title: nameSchema,
   createdAt: timestampSchema.optional(),
 });
+
+export type SystemDocument = z.infer<typeof documentSchema>;
+export type DocumentFields = z.infer<typeof documentFieldsSchema>;

@@ -35,3 +35,4 @@ export const measurementParametersSchema = z.object({ id: idSchema, pointId: idS
 
 export type Measurement = z.infer<typeof measurementSchema>;
 export type ReferenceInput = z.infer<typeof referenceInputSchema>;
+export type SensorValue = z.infer<typeof sensorValueSchema>;

@@ -25,3 +25,6 @@ export const photoFieldsSchema = z.object({
 export const photoParametersSchema = z.object({ id: idSchema, pid: idSchema });
 
 export const photoSizeSchema = z.enum(['thumbnail', 'original']).openapi('PhotoSize');
+
+export type ReportPhoto = z.infer<typeof photoSchema>;
+export type PhotoFields = z.infer<typeof photoFieldsSchema>;

@@ -8,6 +8,7 @@ import {
   platformOperation,
   technicianOperation,
 } from '../../http/contract.js';
+import { allowEmptyBody } from '../../http/optionalBody.js';
 import { idParametersSchema, idempotencyHeadersSchema } from '../../http/schemas.js';
 import {
   newReportSchema,
@@ -91,6 +92,7 @@ export const updateReportRoute = createRoute({
 
 export const submitReportRoute = createRoute({
   ...technicianOperation,
+  middleware: [technicianOperation.middleware, allowEmptyBody],
   method: 'post',
   path: '/reports/{id}/submit',
   operationId: 'submitReport',

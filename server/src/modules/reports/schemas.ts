@@ -105,3 +105,10 @@ export const reportPatchSchema = z
 export const visitTimesSchema = z
   .object({ arrivedAt: timestampSchema.optional(), finishedAt: timestampSchema.optional() })
   .openapi('VisitTimes');
+
+export type Report = z.infer<typeof reportSchema>;
+export type ReportQuery = z.infer<typeof reportQuerySchema>;
+export type NewReport = z.infer<typeof newReportSchema>;
+export type PlatformReportInput = z.infer<typeof platformReportInputSchema>;
+export type ReportPatch = z.infer<typeof reportPatchSchema>;
+export type VisitTimesInput = z.infer<typeof visitTimesSchema>;

@@ -1,0 +1,49 @@
+import type { Tenant } from '../../database/tenant.js';
+import { hasRequestBody } from '../../http/optionalBody.js';
+import { createRouter } from '../../http/router.js';
+import { getOrganization } from '../../pdf/organization.js';
+import type { PdfRenderer } from '../../pdf/renderer.js';
+import type { FileStorage } from '../../storage/fileStorage.js';
+import { stageFiles } from '../../storage/staging.js';
+import { requireSystemIncludingArchived } from '../documents/systemLookup.js';
+import { receivePdfUpload } from '../documents/upload.js';
+import type { ImageProcessor } from '../photos/imageProcessor.js';
+import { closeReport, getReportForClosing } from './closing.js';
+import { loadPrintedPhotos } from './pdf/photoSection.js';
+import { buildReportDocument } from './pdf/reportDocument.js';
+import { closeReportRoute } from './routes.js';
+import type { Report } from './schemas.js';
+
+export function createReportClosingRouter(
+  storage: FileStorage,
+  imageProcessor: ImageProcessor,
+  renderPdf: PdfRenderer,
+) {
+  async function generatePdf(tenant: Tenant, report: Report): Promise<Uint8Array> {
+    const { organization, system } = await tenant.runTransaction(async transaction => ({
+      organization: await getOrganization(transaction),
+      system: await requireSystemIncludingArchived(transaction, report.systemId),
+    }));
+    const photos = await loadPrintedPhotos(imageProcessor, report.photos);
+    return renderPdf(buildReportDocument({ organization, system, report, photos }));
+  }
+
+  return createRouter().openapi(closeReportRoute, async context => {
+    const { tenant } = context.var;
+    const { incoming } = context.env;
+    const report = await tenant.runTransaction(transaction =>
+      getReportForClosing(transaction, context.req.valid('param').id),
+    );
+    const closedReport = await stageFiles(storage, async staging => {
+      const pdfFile = hasRequestBody(incoming)
+        ? (await receivePdfUpload(incoming, storage, staging)).file
+        : await staging.writeFile([await generatePdf(tenant, report)]);
+      return tenant.runTransaction(async transaction => {
+        const result = await closeReport(transaction, report, pdfFile);
+        staging.retainFiles();
+        return result;
+      });
+    });
+    return context.json(closedReport, 200);
+  });
+}
