@@ -1,0 +1,3 @@
+import type { components } from '../../src/networking/generated/api';
+
+export type Schemas = components['schemas'];

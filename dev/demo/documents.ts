@@ -1,0 +1,70 @@
+import type { Schemas } from './apiTypes';
+import { composeDatasheetPage } from './documents/datasheet';
+import { renderPdf, type Block } from './documents/pdf';
+import type { DemoSystem } from './systems/definition';
+import { DAY_MS, formatTimestamp } from './time';
+import dayjs from 'dayjs';
+
+export interface DemoDocument {
+  id: string;
+  systemId: string;
+  category: Schemas['DocumentCategory'];
+  title: string;
+  createdAt: string;
+  composePages: () => Block[][];
+}
+
+export function renderSystemPdf(
+  system: { name: string; serialNumber: string },
+  title: string,
+  pages: Block[][],
+): Promise<Uint8Array> {
+  return renderPdf({ title, subtitle: `${system.name} · ${system.serialNumber}`, pages });
+}
+
+function defineOperatingLog(
+  system: DemoSystem,
+  monthsAgo: number,
+  seedTimeMs: number,
+): DemoDocument {
+  const month = dayjs(seedTimeMs).startOf('month').subtract(monthsAgo, 'month');
+  return {
+    id: `${system.id}-log-${monthsAgo}`,
+    systemId: system.id,
+    category: 'log',
+    title: `Operating log, ${month.format('MMMM')}`,
+    createdAt: month.add(1, 'month').toISOString(),
+    composePages: () => [composeDatasheetPage(system, system.points)],
+  };
+}
+
+export function listDemoDocuments(system: DemoSystem, seedTimeMs: number): DemoDocument[] {
+  const defaults = {
+    systemId: system.id,
+    category: 'document',
+    createdAt: `${system.installDate}T12:00:00.000Z`,
+  } as const;
+  return [
+    {
+      ...defaults,
+      id: `${system.id}-manual`,
+      title: 'Operating manual',
+      composePages: () => [composeDatasheetPage(system, system.points)],
+    },
+    {
+      ...defaults,
+      id: `${system.id}-safety`,
+      title: `Safety data sheet, pH minus`,
+      createdAt: formatTimestamp(seedTimeMs - 128 * DAY_MS),
+      composePages: () => [composeDatasheetPage(system, system.points)],
+    },
+    {
+      ...defaults,
+      id: `${system.id}-wiring`,
+      title: 'Wiring diagram',
+      composePages: () => [composeDatasheetPage(system, system.points)],
+    },
+    defineOperatingLog(system, 1, seedTimeMs),
+    defineOperatingLog(system, 2, seedTimeMs),
+  ];
+}

@@ -1,0 +1,14 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function formatTimestamp(timeMs: number = Date.now()): string {
+  return new Date(timeMs).toISOString();
+}
+
+/** The multiples of `intervalMs` after `startMs`, up to and including `endMs`. */
+export function listSampleTimes(startMs: number, endMs: number, intervalMs: number): number[] {
+  const firstIndex = Math.floor(startMs / intervalMs) + 1;
+  const length = Math.floor(endMs / intervalMs) - firstIndex + 1;
+  return Array.from({ length }, (_, index) => (firstIndex + index) * intervalMs);
+}
