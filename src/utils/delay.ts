@@ -1,0 +1,14 @@
+/** Resolves after `durationMs`, or as soon as `signal` is aborted. */
+export function waitForDelay(durationMs: number, signal: AbortSignal): Promise<void> {
+  if (signal.aborted) return Promise.resolve();
+  return new Promise(resolve => {
+    const timer = setTimeout(finishWaiting, durationMs);
+    signal.addEventListener('abort', finishWaiting);
+
+    function finishWaiting() {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', finishWaiting);
+      resolve();
+    }
+  });
+}
