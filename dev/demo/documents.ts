@@ -1,9 +1,12 @@
+import dayjs from 'dayjs';
 import type { Schemas } from './apiTypes';
-import { composeDatasheetPage } from './documents/datasheet';
+import { composeManual } from './documents/manual';
+import { composeOperatingLog } from './documents/operatingLog';
 import { renderPdf, type Block } from './documents/pdf';
+import { CHEMICALS, composeSafetyDataSheet } from './documents/safetyDataSheet';
+import { composeWiringDiagram } from './documents/wiringDiagram';
 import type { DemoSystem } from './systems/definition';
 import { DAY_MS, formatTimestamp } from './time';
-import dayjs from 'dayjs';
 
 export interface DemoDocument {
   id: string;
@@ -34,7 +37,7 @@ function defineOperatingLog(
     category: 'log',
     title: `Operating log, ${month.format('MMMM')}`,
     createdAt: month.add(1, 'month').toISOString(),
-    composePages: () => [composeDatasheetPage(system, system.points)],
+    composePages: () => composeOperatingLog(system, month, seedTimeMs),
   };
 }
 
@@ -49,20 +52,20 @@ export function listDemoDocuments(system: DemoSystem, seedTimeMs: number): DemoD
       ...defaults,
       id: `${system.id}-manual`,
       title: 'Operating manual',
-      composePages: () => [composeDatasheetPage(system, system.points)],
+      composePages: () => composeManual(system),
     },
     {
       ...defaults,
       id: `${system.id}-safety`,
-      title: `Safety data sheet, pH minus`,
+      title: `Safety data sheet, ${CHEMICALS[system.chemical].productName}`,
       createdAt: formatTimestamp(seedTimeMs - 128 * DAY_MS),
-      composePages: () => [composeDatasheetPage(system, system.points)],
+      composePages: () => composeSafetyDataSheet(system),
     },
     {
       ...defaults,
       id: `${system.id}-wiring`,
       title: 'Wiring diagram',
-      composePages: () => [composeDatasheetPage(system, system.points)],
+      composePages: () => composeWiringDiagram(system),
     },
     defineOperatingLog(system, 1, seedTimeMs),
     defineOperatingLog(system, 2, seedTimeMs),
