@@ -1,0 +1,34 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { RenderErrorFallback } from './components/RenderErrorFallback';
+import { SnackbarProvider } from './components/Snackbar';
+import { ServicesContext } from './hooks/useServices';
+import { RootRoute } from './routes/RootRoute';
+import type { Services } from './services/services';
+import { ThemeProvider } from './theme/ThemeProvider';
+
+export function App({ services }: { services: Services }) {
+  const { appearance } = services.device;
+  const theme = useStore(services.preferences, preferences => preferences.theme);
+  const deviceColorScheme = useSyncExternalStore(appearance.subscribe, appearance.getColorScheme);
+  useEffect(() => void services.sessionManager.restoreSession(), [services]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <ThemeProvider colorScheme={theme === 'system' ? deviceColorScheme : theme}>
+            <ErrorBoundary FallbackComponent={RenderErrorFallback}>
+              <SnackbarProvider>
+                <RootRoute />
+              </SnackbarProvider>
+            </ErrorBoundary>
+          </ThemeProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,53 @@
+import { openDatabase } from '../../database/database';
+import { listEntries } from '../../database/outboxRepository';
+import type { Device } from '../../device/device';
+import type { FileSystem } from '../../device/fileSystem';
+import type { User } from '../../networking/generated/api';
+
+export interface UserDirectories {
+  /** The database, queued photos, thumbnails and downloads. */
+  persistent: string;
+  /** Files that can be fetched again. */
+  cache: string;
+}
+
+/** `~` cannot occur in an id. */
+function getDirectoryName(user: User): string {
+  return `${user.orgId}~${user.id}`;
+}
+
+function getDirectoriesByName(fileSystem: FileSystem, name: string): UserDirectories {
+  return {
+    persistent: `${fileSystem.documentDirectory}/users/${name}`,
+    cache: `${fileSystem.cacheDirectory}/users/${name}`,
+  };
+}
+
+export function getUserDirectories(fileSystem: FileSystem, user: User): UserDirectories {
+  return getDirectoriesByName(fileSystem, getDirectoryName(user));
+}
+
+export async function countUnsentEntries(
+  device: Device,
+  directories: UserDirectories,
+): Promise<number> {
+  const database = await openDatabase(device.sqlite, directories.persistent);
+  try {
+    return (await database.runTransaction(listEntries)).length;
+  } finally {
+    await database.close();
+  }
+}
+
+/** Deletes the data of every user but `currentUser`, unless it holds unsent work. */
+export async function deleteOtherUsersData(device: Device, currentUser: User): Promise<void> {
+  const { fileSystem } = device;
+  const names = await fileSystem.listDirectory(`${fileSystem.documentDirectory}/users`);
+  for (const name of names.filter(name => name !== getDirectoryName(currentUser))) {
+    const directories = getDirectoriesByName(fileSystem, name);
+    await fileSystem.deletePath(directories.cache);
+    if ((await countUnsentEntries(device, directories)) === 0) {
+      await fileSystem.deletePath(directories.persistent);
+    }
+  }
+}

@@ -1,0 +1,50 @@
+import { defineSetting } from '../../database/settingsRepository';
+import { createSingleFlight } from '../../utils/singleFlight';
+import type { SessionContext } from '../session/sessionContext';
+import { runFullSync } from './fullSync';
+
+const SYNC_INTERVAL_MS = 15 * 60_000;
+const RETRY_DELAY_MS = 30_000;
+
+/** Zero from the start of a sync until its last thumbnail, so that an interrupted one is repeated. */
+const nextSyncTimeSetting = defineSetting<number>('nextSyncTime');
+
+/** Neither function rejects. */
+export interface SyncScheduler {
+  /** Joins the running sync if there is one. Resolves with whether the sync was complete. */
+  syncNow: () => Promise<boolean>;
+  syncIfDue: () => Promise<void>;
+}
+
+export function createSyncScheduler(context: SessionContext): SyncScheduler {
+  const { clock, connection, database, signal, reportFailure } = context;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  signal.addEventListener('abort', () => clearTimeout(retryTimer));
+
+  function saveNextSyncTime(time: number) {
+    return database.runTransaction(transaction => nextSyncTimeSetting.write(transaction, time));
+  }
+
+  const syncNow = createSingleFlight(async () => {
+    clearTimeout(retryTimer);
+    try {
+      await saveNextSyncTime(0);
+      await runFullSync(context);
+      await saveNextSyncTime(clock.getTime() + SYNC_INTERVAL_MS);
+      return true;
+    } catch (error) {
+      reportFailure(error);
+      if (!signal.aborted) retryTimer = setTimeout(() => void syncIfDue(), RETRY_DELAY_MS);
+      return false;
+    }
+  });
+
+  async function syncIfDue() {
+    const nextSyncTime = await database
+      .runTransaction(nextSyncTimeSetting.read)
+      .catch(reportFailure);
+    if (connection.isOnline() && clock.getTime() >= (nextSyncTime ?? 0)) await syncNow();
+  }
+
+  return { syncNow, syncIfDue };
+}
