@@ -1,0 +1,72 @@
+import { eq } from 'drizzle-orm';
+import { afterAll, afterEach, expect, it, vi } from 'vitest';
+import { migrateDatabase } from '../database/migrate.js';
+import { events } from '../database/schema/events.js';
+import { readings } from '../database/schema/readings.js';
+import { createMonitoredPool } from '../testing/monitoredPool.js';
+import { createTemporaryDatabase } from '../testing/temporaryDatabase.js';
+import { startTestServer } from '../testing/testServer.js';
+import { createMonitoringJobs } from './monitoringJobs.js';
+
+const MINUTES_PER_DAY = 1440;
+
+// The jobs change every organisation, so they cannot share a database with other test files.
+const { url, dropDatabase } = await createTemporaryDatabase();
+afterAll(dropDatabase);
+await migrateDatabase(url);
+const server = await startTestServer({ DATABASE_URL: url });
+
+function findJob(name, configOverrides) {
+  const config = { ...server.config, ...configOverrides };
+  return createMonitoringJobs({ ...server, config }).find(job => job.name === name);
+}
+
+function advanceClock(minuteCount) {
+  vi.setSystemTime(Date.now() + minuteCount * 60_000);
+}
+
+afterEach(() => vi.useRealTimers());
+
+it('delays offline notifications of every organisation until 15 minutes after the start', async () => {
+  const pools = [await createMonitoredPool(server), await createMonitoredPool(server)];
+  for (const pool of pools) await pool.postValues([7.2, 20]);
+  const job = findJob('detect-offline-systems');
+
+  await job.run();
+  advanceClock(15);
+  await job.run();
+
+  for (const pool of pools) {
+    expect(await pool.readEvents()).toMatchObject([
+      { type: 'system_offline', shouldNotify: false },
+      { type: 'system_offline', shouldNotify: true },
+    ]);
+  }
+});
+
+it.each([
+  [6, 2],
+  [8, 1],
+])('after %d days keeps %d of 2 events', async (dayCount, expectedCount) => {
+  const pool = await createMonitoredPool(server);
+  await pool.postValues([9, 0]);
+  advanceClock(dayCount * MINUTES_PER_DAY);
+
+  await findJob('delete-expired-events').run();
+
+  expect(await server.database.$count(events, eq(events.orgId, pool.orgId))).toBe(expectedCount);
+});
+
+it('schedules no deletion of readings without READING_RETENTION_DAYS', () => {
+  expect(findJob('delete-expired-readings')).toBeUndefined();
+});
+
+it('deletes the readings and rollups that are older than READING_RETENTION_DAYS', async () => {
+  const pool = await createMonitoredPool(server);
+  await pool.postValues([7.1, 2 * MINUTES_PER_DAY + 31], [7.2, 2 * MINUTES_PER_DAY - 5]);
+
+  await findJob('delete-expired-readings', { readingRetentionDays: 2 }).run();
+
+  expect(await server.database.$count(readings, eq(readings.orgId, pool.orgId))).toBe(1);
+  expect((await pool.getSeries('7d')).buckets).toMatchObject([{ average: 7.2 }]);
+});
