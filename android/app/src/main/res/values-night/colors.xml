@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand_accent">#2DD4BF</color>
+</resources>
