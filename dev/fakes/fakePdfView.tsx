@@ -1,18 +1,27 @@
+import { PDFDocument } from 'pdf-lib';
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
-import type { PdfViewProps } from '../../src/device/pdfView';
+import type { PdfFailure, PdfViewProps } from '../../src/device/pdfView';
 import type { Launch } from './launch';
 
-/** Draws nothing, and judges a file by its uncompressed PDF markers. */
+/** Draws nothing. A file that contains "/Encrypt" counts as protected. */
 export function createFakePdfView({ disk }: Launch) {
+  async function readPageCount(path: string): Promise<number | PdfFailure> {
+    const bytes = disk.readFile(path);
+    if (new TextDecoder().decode(bytes).includes('/Encrypt')) return 'passwordProtected';
+    return (await PDFDocument.load(bytes)).getPageCount();
+  }
+
   return function PdfView({ path, onPageChange, onError }: PdfViewProps) {
-    const loadFile = useEffectEvent(() => {
-      const content = disk.hasFile(path) ? new TextDecoder().decode(disk.readFile(path)) : '';
-      if (!content.startsWith('%PDF-') || !content.includes('%%EOF')) onError('damaged');
-      else if (content.includes('/Encrypt')) onError('passwordProtected');
-      else onPageChange(1, content.match(/\/Type\s*\/Page\b/g)?.length ?? 1);
-    });
-    useEffect(() => loadFile(), [path]);
+    const reportResult = useEffectEvent((result: number | PdfFailure) =>
+      typeof result === 'number' ? onPageChange(1, result) : onError(result),
+    );
+    useEffect(() => {
+      readPageCount(path).then(
+        result => reportResult(result),
+        () => reportResult('damaged'),
+      );
+    }, [path]);
 
     return <View accessible role="document" aria-label="PDF pages" />;
   };

@@ -22,11 +22,8 @@ export function createFakeBiometrics({ phone, createNativeCall }: Launch): Biome
   };
 }
 
-export function createFakePermissions({
-  phone,
-  createNativeCall,
-  openActivity,
-}: Launch): Permissions {
+export function createFakePermissions(launch: Launch): Permissions {
+  const { phone, createNativeCall, leaveApp, openActivity } = launch;
   return {
     checkPermission: createNativeCall(name => {
       const { permissions, platform } = phone.getState();
@@ -42,7 +39,7 @@ export function createFakePermissions({
       phone.setPermission(name, status);
       return status;
     }),
-    openSettings: createNativeCall(() => void phone.prompts.settings.open('permissions')),
+    openSettings: createNativeCall(() => void leaveApp(phone.prompts.settings, 'permissions')),
   };
 }
 

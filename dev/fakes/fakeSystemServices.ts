@@ -43,7 +43,8 @@ export function createFakeConnectivity({ phone, signal, watchState }: Launch): C
   };
 }
 
-export function createFakeBackgroundWork({ phone, createNativeCall }: Launch): BackgroundWork {
+export function createFakeBackgroundWork(launch: Launch): BackgroundWork {
+  const { phone, createNativeCall, leaveApp } = launch;
   const { getState, setState } = phone;
   return {
     schedulePeriodicTask: createNativeCall(() => setState({ isPeriodicTaskScheduled: true })),
@@ -55,6 +56,6 @@ export function createFakeBackgroundWork({ phone, createNativeCall }: Launch): B
       setState({ foregroundServiceNotice: notice });
     }),
     stopForegroundService: createNativeCall(() => setState({ foregroundServiceNotice: null })),
-    openBatterySettings: createNativeCall(() => void phone.prompts.settings.open('battery')),
+    openBatterySettings: createNativeCall(() => void leaveApp(phone.prompts.settings, 'battery')),
   };
 }

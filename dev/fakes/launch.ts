@@ -42,10 +42,9 @@ export function startLaunch(phone: Phone) {
     return unsubscribe;
   }
 
-  /** Android reports the app as in the background while another activity covers it. */
-  async function openActivity<Request, Answer>(prompt: Prompt<Request, Answer>, request: Request) {
-    const { platform, isInForeground } = phone.getState();
-    if (platform === 'ios' || !isInForeground) return prompt.open(request);
+  /** Keeps the app in the background until `prompt` is answered. */
+  async function leaveApp<Request, Answer>(prompt: Prompt<Request, Answer>, request: Request) {
+    if (!phone.getState().isInForeground) return prompt.open(request);
     const resumeApp = () => phone.setState({ isInForeground: true });
     phone.setState({ isInForeground: false });
     cleanups.add(resumeApp);
@@ -55,6 +54,11 @@ export function startLaunch(phone: Phone) {
     });
   }
 
+  /** Only Android reports the app as in the background while a system dialog covers it. */
+  function openActivity<Request, Answer>(prompt: Prompt<Request, Answer>, request: Request) {
+    return phone.getState().platform === 'ios' ? prompt.open(request) : leaveApp(prompt, request);
+  }
+
   // In the preview `phone.disk` belongs to the parent frame, whose errors fail `instanceof Error`.
   return {
     phone,
@@ -62,6 +66,7 @@ export function startLaunch(phone: Phone) {
     disk: createDisk(phone),
     createNativeCall,
     watchState,
+    leaveApp,
     openActivity: createNativeCall(openActivity),
   };
 }

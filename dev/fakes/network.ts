@@ -112,6 +112,7 @@ export function createNetwork(store: PhoneStore, transport: Transport) {
   return {
     /** Every request that the app attempted, oldest first. */
     requests,
+    isServerReachable: () => ['online', 'slow'].includes(store.getState().networkMode),
     sendRequest,
     addInterceptor,
     /** Returns the function that removes the fault. */
