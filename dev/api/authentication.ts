@@ -1,5 +1,5 @@
 import { createMiddleware } from 'hono/factory';
-import type { Schemas } from '../demo/apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
 import { DEMO_ORGANIZATIONS, ORGANIZATION_KEYS } from '../demo/logins';
 import type { InMemoryData, InMemorySession } from './data';
 import { createHttpError, findById, getBearerToken } from './http';
@@ -10,7 +10,7 @@ export interface TenantEnvironment {
 }
 
 export interface SessionEnvironment {
-  Variables: { tenant: Tenant; session: InMemorySession; user: Schemas['User'] };
+  Variables: { tenant: Tenant; session: InMemorySession; user: Schema.User };
 }
 
 export function requireApiKey(data: InMemoryData) {

@@ -1,4 +1,4 @@
-import type { Schemas } from '../demo/apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
 import { DEMO_LOGINS, type DemoApiKeys, type DemoLogin } from '../demo/logins';
 import { listDemoReports } from '../demo/reports';
 import { DEMO_POINTS, DEMO_SYSTEMS } from '../demo/systems';
@@ -17,7 +17,7 @@ export interface InMemorySession {
   /** Null before the code exchange and after expiry. */
   accessToken: string | null;
   refreshToken: string;
-  pushRegistration: Schemas['PushRegistration'] | null;
+  pushRegistration: Schema.PushRegistration | null;
 }
 
 /** Rows are served as they are stored, except that a system's `openReportCount` is derived. */
@@ -27,16 +27,16 @@ export interface InMemoryData {
   apiKeys: DemoApiKeys;
   users: (DemoLogin & { disabled: boolean })[];
   sessions: InMemorySession[];
-  systems: Omit<Schemas['System'], 'openReportCount'>[];
-  points: Schemas['MeasuringPoint'][];
-  alarms: Schemas['Alarm'][];
-  documents: Schemas['SystemDocument'][];
-  reports: Schemas['Report'][];
-  events: Schemas['FeedEvent'][];
+  systems: Omit<Schema.System, 'openReportCount'>[];
+  points: Schema.MeasuringPoint[];
+  alarms: Schema.Alarm[];
+  documents: Schema.SystemDocument[];
+  reports: Schema.Report[];
+  events: Schema.FeedEvent[];
   /** By `attachmentRef`. A file without an entry is generated on request. */
   files: Map<string, Uint8Array>;
   /** By point id. A series without an entry is computed on request. */
-  readingSeries: Map<string, Schemas['ReadingSeries']>;
+  readingSeries: Map<string, Schema.ReadingSeries>;
 }
 
 export function createInMemoryData(): InMemoryData {

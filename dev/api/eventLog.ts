@@ -1,9 +1,9 @@
-import type { Schemas } from '../demo/apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
 import { formatTimestamp } from '../demo/time';
 import type { InMemoryData } from './data';
 import { findById } from './http';
 
-type FeedEvent = Schemas['FeedEvent'];
+type FeedEvent = Schema.FeedEvent;
 
 export type EventLog = ReturnType<typeof createEventLog>;
 

@@ -1,4 +1,4 @@
-import type { Schemas } from '../demo/apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
 import { listDemoDocuments, renderSystemPdf } from '../demo/documents';
 import type { Block } from '../demo/documents/pdf';
 import { composeReportPage } from '../demo/documents/reportSummary';
@@ -8,7 +8,7 @@ import { DEMO_SYSTEMS } from '../demo/systems';
 import type { InMemoryData } from './data';
 import { findById } from './http';
 
-const THUMBNAIL_WIDTH = 400;
+const THUMBNAIL_WIDTH = 640;
 
 /** White space before the final `startxref` keyword changes no byte offset within a PDF. */
 function padPdf(bytes: Uint8Array, sizeBytes: number): Uint8Array {
@@ -24,7 +24,7 @@ function composeDocumentPages(data: InMemoryData, documentId: string): Block[][]
   return definitions.find(({ id }) => id === documentId)?.composePages() ?? [[]];
 }
 
-export async function readDocumentFile(data: InMemoryData, document: Schemas['SystemDocument']) {
+export async function readDocumentFile(data: InMemoryData, document: Schema.SystemDocument) {
   const storedFile = data.files.get(document.attachmentRef);
   if (storedFile) return storedFile;
   const system = findById(data.systems, 'system', document.systemId);
@@ -35,7 +35,7 @@ export async function readDocumentFile(data: InMemoryData, document: Schemas['Sy
 /** An uploaded photo is its own thumbnail. */
 export async function readPhotoFile(
   data: InMemoryData,
-  photo: Schemas['ReportPhoto'],
+  photo: Schema.ReportPhoto,
   isThumbnail: boolean,
 ) {
   const storedFile = data.files.get(photo.attachmentRef);

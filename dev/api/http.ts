@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
-import type { Schemas } from '../demo/apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
 
 export function createHttpError(status: ContentfulStatusCode, code: string, message: string) {
-  const body: Schemas['ErrorBody'] = { code, message, requestId: randomUUID() };
+  const body: Schema.ErrorBody = { code, message, requestId: randomUUID() };
   return new HTTPException(status, { message, res: Response.json(body) });
 }
 

@@ -1,5 +1,5 @@
 import { Hono } from 'hono';
-import type { Schemas } from '../demo/apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
 import { formatTimestamp } from '../demo/time';
 import { requireSession } from './authentication';
 import { createInMemoryData } from './data';
@@ -27,7 +27,7 @@ export function createInMemoryServer() {
       context.res.headers.set('Date', new Date().toUTCString());
       context.res.headers.set('Cache-Control', 'no-store');
     })
-    .get('/health', context => context.json({ status: 'ok' } satisfies Schemas['Health']))
+    .get('/health', context => context.json({ status: 'ok' } satisfies Schema.Health))
     .route('/auth', createSignInRoutes(data))
     .route('/platform', createPlatformRoutes(data, eventLog))
     .use(requireSession(data))

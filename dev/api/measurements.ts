@@ -1,12 +1,13 @@
-import type { Schemas } from '../demo/apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
+import { MINUTE_MS } from '../../src/utils/durations';
 import { computeValue } from '../demo/curves';
 import { DEMO_POINTS } from '../demo/systems';
-import { formatTimestamp, MINUTE_MS } from '../demo/time';
+import { formatTimestamp } from '../demo/time';
 import { classifyValue } from './status';
 
-type Point = Schemas['MeasuringPoint'];
-type Report = Schemas['Report'];
-type PointFormat = Schemas['Limits'] & Pick<Point, 'unit' | 'decimalPlaces'>;
+type Point = Schema.MeasuringPoint;
+type Report = Schema.Report;
+type PointFormat = Schema.Limits & Pick<Point, 'unit' | 'decimalPlaces'>;
 
 export interface SensorData {
   points: Point[];
@@ -21,7 +22,7 @@ export function pickPointFormat(point: PointFormat): PointFormat {
 }
 
 /** Only the latest reading is stored; an earlier one is computed from the point's demo curve. */
-function findReading(data: SensorData, point: Point, timeMs: number): Schemas['Reading'] | null {
+function findReading(data: SensorData, point: Point, timeMs: number): Schema.Reading | null {
   if (!point.latestReading) return null;
   const ageMs = timeMs - Date.parse(point.latestReading.ts);
   if (ageMs >= 0) return ageMs <= MAX_READING_AGE_MS ? point.latestReading : null;
@@ -34,7 +35,7 @@ export function findSensorValue(
   data: SensorData,
   point: Point,
   timestamp: string,
-): Schemas['SensorValue'] | null {
+): Schema.SensorValue | null {
   const reading = findReading(data, point, Date.parse(timestamp));
   return reading && { ...reading, status: classifyValue(point, reading.value) };
 }
@@ -43,8 +44,8 @@ export function findSensorValue(
 function mapMeasurements(
   data: SensorData,
   report: Report,
-  getChanges: (point: Point) => Partial<Schemas['Measurement']>,
-): Schemas['Measurement'][] {
+  getChanges: (point: Point) => Partial<Schema.Measurement>,
+): Schema.Measurement[] {
   return data.points
     .filter(point => point.systemId === report.systemId)
     .map(point => ({
@@ -62,7 +63,7 @@ export function setReference(
   data: SensorData,
   report: Report,
   pointId: string,
-  input: Schemas['ReferenceInput'] | null,
+  input: Schema.ReferenceInput | null,
 ): void {
   report.measurements = mapMeasurements(data, report, point => {
     if (point.id !== pointId) return {};

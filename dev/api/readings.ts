@@ -1,7 +1,8 @@
-import type { Schemas } from '../demo/apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/durations';
 import { computeValue } from '../demo/curves';
 import { DEMO_POINTS } from '../demo/systems';
-import { DAY_MS, formatTimestamp, HOUR_MS, listSampleTimes, MINUTE_MS } from '../demo/time';
+import { formatTimestamp, listSampleTimes } from '../demo/time';
 import type { InMemoryData } from './data';
 import type { EventLog } from './eventLog';
 import { findById } from './http';
@@ -16,10 +17,10 @@ const SAMPLES_PER_BUCKET = 3;
 
 /** The point's demo curve, ending with its stored latest reading. */
 export function computeReadingSeries(
-  point: Schemas['MeasuringPoint'],
-  range: Schemas['ChartRange'],
+  point: Schema.MeasuringPoint,
+  range: Schema.ChartRange,
   seedTimeMs: number,
-): Schemas['ReadingSeries'] {
+): Schema.ReadingSeries {
   const { durationMs, bucketMs } = CHART_RANGES[range];
   const endMs = Date.now();
   const startMs = endMs - durationMs;
@@ -58,7 +59,7 @@ export function storeReading(
   data: InMemoryData,
   eventLog: EventLog,
   pointId: string,
-  reading: Schemas['Reading'],
+  reading: Schema.Reading,
 ): void {
   const point = findById(data.points, 'point', pointId);
   point.latestReading = reading;

@@ -1,9 +1,9 @@
-import type { Schemas } from '../demo/apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
 import { formatTimestamp } from '../demo/time';
 import { createHttpError } from './http';
 import type { Tenant } from './tenant';
 
-type Report = Schemas['Report'];
+type Report = Schema.Report;
 
 export function getReportWithStatus(
   tenant: Tenant,
@@ -19,13 +19,12 @@ export function getReportWithStatus(
   );
 }
 
-export function incrementVersion(report: Report): Report {
-  report.version += 1;
+export function markUpdated(report: Report): Report {
   report.updatedAt = formatTimestamp();
   return report;
 }
 
 export function recordTechnicianEdit(report: Report): Report {
   report.firstEditedAt ??= formatTimestamp();
-  return incrementVersion(report);
+  return markUpdated(report);
 }

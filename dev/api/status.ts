@@ -1,6 +1,6 @@
-import type { Schemas } from '../demo/apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
 
-export function classifyValue(limits: Schemas['Limits'], value: number): Schemas['PointStatus'] {
+export function classifyValue(limits: Schema.Limits, value: number): Schema.PointStatus {
   if (value < (limits.alarmLow ?? -Infinity) || value > (limits.alarmHigh ?? Infinity))
     return 'alarm';
   return value < (limits.warnLow ?? -Infinity) || value > (limits.warnHigh ?? Infinity)
@@ -11,8 +11,8 @@ export function classifyValue(limits: Schemas['Limits'], value: number): Schemas
 /** The fields of a live system that follow from its points. */
 export function summarizePoints(
   systemId: string,
-  allPoints: Schemas['MeasuringPoint'][],
-): Pick<Schemas['System'], 'status' | 'lastSeenAt' | 'stalePointCount'> {
+  allPoints: Schema.MeasuringPoint[],
+): Pick<Schema.System, 'status' | 'lastSeenAt' | 'stalePointCount'> {
   const points = allPoints.filter(point => point.systemId === systemId);
   const statuses = points.map(point => point.status);
   const timestamps = points.flatMap(point => point.latestReading?.ts ?? []);

@@ -1,4 +1,4 @@
-import type { Schemas } from '../demo/apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
 import type { InMemoryData } from './data';
 import { findById } from './http';
 
@@ -8,7 +8,7 @@ function compareNewestFirst(left: { createdAt: string }, right: { createdAt: str
   return Date.parse(right.createdAt) - Date.parse(left.createdAt);
 }
 
-function compareAlarms(left: Schemas['Alarm'], right: Schemas['Alarm']): number {
+function compareAlarms(left: Schema.Alarm, right: Schema.Alarm): number {
   return (
     Number(right.endedAt === null) - Number(left.endedAt === null) ||
     Date.parse(right.startedAt) - Date.parse(left.startedAt)
@@ -26,7 +26,7 @@ export function createTenant(data: InMemoryData, orgId: string) {
     );
   }
 
-  function listSystems(): Schemas['System'][] {
+  function listSystems(): Schema.System[] {
     const openReports = data.reports.filter(report => report.status === 'open');
     return data.systems
       .filter(system => system.orgId === orgId)

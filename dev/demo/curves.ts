@@ -1,5 +1,6 @@
+import { HOUR_MS } from '../../src/utils/durations';
 import type { Curve, DemoPoint } from './systems/definition';
-import { formatTimestamp, HOUR_MS } from './time';
+import { formatTimestamp } from './time';
 
 const DAILY_PEAK_HOUR_UTC = 15;
 const SAWTOOTH_RECOVERY_HOURS = 0.25;
@@ -49,10 +50,13 @@ export function computeValue(point: DemoPoint, timeMs: number, seedTimeMs = time
   const hours = timeMs / HOUR_MS;
   // The offset keeps the noise and the refills of different points out of phase.
   const shiftedHours = hours + 1000 * hashNumber(level + point.name.length);
+  // At most 1, so that a value stays within the amplitudes of its curve.
+  const dailyScale = 0.7 + 0.3 * computeNoise(shiftedHours / 5);
+  const sawtoothHours = shiftedHours + 3 * computeNoise(shiftedHours / 9);
   const value =
     computeLevel(point.curve, (seedTimeMs - timeMs) / HOUR_MS) +
-    dailyCycle * Math.cos(((hours - DAILY_PEAK_HOUR_UTC) / 24) * 2 * Math.PI) +
-    (sawtooth ? sawtooth[0] * computeSawtooth(shiftedHours, sawtooth[1]) : 0) +
+    dailyCycle * dailyScale * Math.cos(((hours - DAILY_PEAK_HOUR_UTC) / 24) * 2 * Math.PI) +
+    (sawtooth ? sawtooth[0] * computeSawtooth(sawtoothHours, sawtooth[1]) : 0) +
     noise * (0.6 * computeNoise(shiftedHours / 2) + 0.4 * computeNoise(shiftedHours * 40));
   return Number(value.toFixed(point.decimalPlaces));
 }

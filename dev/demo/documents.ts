@@ -1,17 +1,18 @@
 import dayjs from 'dayjs';
-import type { Schemas } from './apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
+import { DAY_MS } from '../../src/utils/durations';
 import { composeManual } from './documents/manual';
 import { composeOperatingLog } from './documents/operatingLog';
 import { renderPdf, type Block } from './documents/pdf';
 import { CHEMICALS, composeSafetyDataSheet } from './documents/safetyDataSheet';
 import { composeWiringDiagram } from './documents/wiringDiagram';
 import type { DemoSystem } from './systems/definition';
-import { DAY_MS, formatTimestamp } from './time';
+import { formatTimestamp } from './time';
 
 export interface DemoDocument {
   id: string;
   systemId: string;
-  category: Schemas['DocumentCategory'];
+  category: Schema.DocumentCategory;
   title: string;
   createdAt: string;
   composePages: () => Block[][];

@@ -1,6 +1,7 @@
+import type * as Schema from '../../src/networking/generated/api';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/durations';
 import type { ApiClient } from './apiClient';
-import type { Schemas } from './apiTypes';
-import { DAY_MS, HOUR_MS, listSampleTimes, MINUTE_MS } from './time';
+import { listSampleTimes } from './time';
 
 export const READING_INTERVAL_MS = 10_000;
 
@@ -22,7 +23,7 @@ export function listReadingTimes(nowMs: number, afterMs = 0): number[] {
 
 export async function postReadings(
   platform: ApiClient,
-  readings: Schemas['ReadingBatch']['readings'],
+  readings: Schema.ReadingBatch['readings'],
 ): Promise<void> {
   for (let offset = 0; offset < readings.length; offset += MAX_BATCH_SIZE) {
     const batch = readings.slice(offset, offset + MAX_BATCH_SIZE);

@@ -1,4 +1,4 @@
-import type { Schemas } from './apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
 
 export const DEMO_ORGANIZATIONS = {
   main: { id: 'clearwater', name: 'Clearwater Services' },
@@ -8,11 +8,11 @@ export const DEMO_ORGANIZATIONS = {
 
 export type OrganizationKey = keyof typeof DEMO_ORGANIZATIONS;
 export type DemoApiKeys = Record<OrganizationKey, string>;
-export type DemoLogin = Schemas['User'] & { password: string; description: string };
+export type DemoLogin = Schema.User & { password: string; description: string };
 
 export const ORGANIZATION_KEYS = Object.keys(DEMO_ORGANIZATIONS) as OrganizationKey[];
 
-function createMembership(organizationKey: OrganizationKey, role: Schemas['Role']) {
+function createMembership(organizationKey: OrganizationKey, role: Schema.Role) {
   const { id, name } = DEMO_ORGANIZATIONS[organizationKey];
   return { orgId: id, organizationName: name, role, password: 'doseline-demo' };
 }

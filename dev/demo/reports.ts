@@ -1,9 +1,9 @@
+import { DAY_MS } from '../../src/utils/durations';
 import { DEMO_ORGANIZATIONS } from './logins';
 import { createChecklist, type DemoReport } from './reports/definition';
 import { listRecentReports } from './reports/recent';
 import { listDemoSystems } from './systems';
 import type { DemoSystem } from './systems/definition';
-import { DAY_MS } from './time';
 
 const SERVICE_INTERVAL_DAYS = 91;
 

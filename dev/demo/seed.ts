@@ -1,5 +1,5 @@
+import type * as Schema from '../../src/networking/generated/api';
 import { createApiClient, type ApiClient } from './apiClient';
-import type { Schemas } from './apiTypes';
 import { DEMO_LOGINS, DEMO_ORGANIZATIONS, type DemoApiKeys, type OrganizationKey } from './logins';
 import { seedReports } from './seed/reports';
 import { acknowledgePastAlarms, seedSystem } from './seed/systems';
@@ -8,7 +8,7 @@ import { listDemoSystems } from './systems';
 
 interface SeedOptions {
   serverUrl: string;
-  /** Runs the server's CLI. Resolves to its stdout, and rejects on a non-zero exit code. */
+  /** Runs the server's CLI. Resolves to its stdout, or rejects with its stderr. */
   runCli: (cliArguments: string[]) => Promise<string>;
 }
 
@@ -18,12 +18,17 @@ async function createApiKey(
   organizationKey: OrganizationKey,
 ): Promise<string> {
   const { id, name } = DEMO_ORGANIZATIONS[organizationKey];
-  const keyArguments = ['create-api-key', '--organization', id];
-  const output = await runCli(keyArguments).catch(async () => {
-    await runCli(['create-organization', '--id', id, '--name', name, '--time-zone=Europe/London']);
-    return runCli(keyArguments);
+  await runCli([
+    'create-organization',
+    '--id',
+    id,
+    '--name',
+    name,
+    '--time-zone=Europe/London',
+  ]).catch((error: unknown) => {
+    if (!String(error).includes('already exists')) throw error;
   });
-  return output.trim();
+  return (await runCli(['create-api-key', '--organization', id])).trim();
 }
 
 async function seedSystems(
@@ -32,7 +37,7 @@ async function seedSystems(
   orgId: string,
 ): Promise<void> {
   const seedTimeMs = Date.now();
-  const { items } = await platform.request<Schemas['SystemList']>('GET', '/platform/systems');
+  const { items } = await platform.request<Schema.SystemList>('GET', '/platform/systems');
   await Promise.all(
     listDemoSystems(orgId).map(async system => {
       if (!items.find(({ id }) => id === system.id)?.lastSeenAt) {
@@ -54,7 +59,7 @@ async function seedOrganization(
   const platform = createApiClient(serverUrl, apiKey);
   const logins = Object.values(DEMO_LOGINS).filter(login => login.orgId === orgId);
   for (const { id, email, displayName, role, password } of logins) {
-    const input: Schemas['UserInput'] = { email, displayName, role, password };
+    const input: Schema.UserInput = { email, displayName, role, password };
     await platform.request('PUT', `/platform/users/${id}`, input);
   }
   const technicianLogin = logins.find(login => login.role === 'technician');

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import type { Schemas } from './apiTypes';
+import type * as Schema from '../../src/networking/generated/api';
 
 export const OAUTH_CLIENT = {
   client_id: 'doseline-app',
@@ -14,7 +14,7 @@ export function postForm(url: string, fields: Record<string, string>): Promise<R
 export async function signIn(
   serverUrl: string,
   { email, password }: { email: string; password: string },
-): Promise<Schemas['TokenResponse']> {
+): Promise<Schema.TokenResponse> {
   const codeVerifier = randomBytes(32).toString('base64url');
   const query = new URLSearchParams({
     ...OAUTH_CLIENT,
@@ -36,8 +36,8 @@ export async function signIn(
     grant_type: 'authorization_code',
     code,
     code_verifier: codeVerifier,
-  } satisfies Schemas['TokenRequest']);
+  } satisfies Schema.TokenRequest);
   if (!tokenResponse.ok)
     throw new Error(`code exchange of ${email} returned ${tokenResponse.status}`);
-  return (await tokenResponse.json()) as Schemas['TokenResponse'];
+  return (await tokenResponse.json()) as Schema.TokenResponse;
 }

@@ -1,10 +1,10 @@
+import type * as Schema from '../../src/networking/generated/api';
+import { MINUTE_MS } from '../../src/utils/durations';
 import { createApiClient, type ApiClient } from './apiClient';
-import type { Schemas } from './apiTypes';
 import { computeReading } from './curves';
 import { listReadingTimes, postReadings, READING_INTERVAL_MS } from './gateway';
 import type { DemoApiKeys } from './logins';
 import { DEMO_POINTS, DEMO_SYSTEMS } from './systems';
-import { MINUTE_MS } from './time';
 
 const MANUAL_READING_HOLD_MS = 2 * MINUTE_MS;
 
@@ -18,7 +18,7 @@ interface TickTimes {
   nowMs: number;
 }
 
-function listMissingReadings(point: Schemas['MeasuringPoint'], { startedAtMs, nowMs }: TickTimes) {
+function listMissingReadings(point: Schema.MeasuringPoint, { startedAtMs, nowMs }: TickTimes) {
   const demoPoint = DEMO_POINTS.find(({ id }) => id === point.id);
   if (!demoPoint || demoPoint.silentHours) return [];
   const latestMs = point.latestReading ? Date.parse(point.latestReading.ts) : 0;
@@ -29,13 +29,11 @@ function listMissingReadings(point: Schemas['MeasuringPoint'], { startedAtMs, no
 }
 
 async function updateOrganization(platform: ApiClient, times: TickTimes): Promise<void> {
-  const systems = await platform.request<Schemas['SystemList']>('GET', '/platform/systems');
+  const systems = await platform.request<Schema.SystemList>('GET', '/platform/systems');
   const pointLists = await Promise.all(
     systems.items
       .filter(system => DEMO_SYSTEMS.some(({ id }) => id === system.id))
-      .map(({ id }) =>
-        platform.request<Schemas['PointList']>('GET', `/platform/systems/${id}/points`),
-      ),
+      .map(({ id }) => platform.request<Schema.PointList>('GET', `/platform/systems/${id}/points`)),
   );
   const points = pointLists.flatMap(({ items }) => items);
   await postReadings(

@@ -1,10 +1,10 @@
 import { Hono } from 'hono';
-import type { Schemas } from '../../demo/apiTypes';
+import type * as Schema from '../../../src/networking/generated/api';
 import type { TenantEnvironment } from '../authentication';
 import type { InMemoryData } from '../data';
 import { paginateRows } from '../http';
 
-function summarizeSystem(system: Schemas['System']): Schemas['SystemSummary'] {
+function summarizeSystem(system: Schema.System): Schema.SystemSummary {
   const { id, name, serialNumber, systemType, addressText, status, lastSeenAt } = system;
   const counts = {
     openReportCount: system.openReportCount,
@@ -18,12 +18,12 @@ export function createCommonRoutes(data: InMemoryData) {
   return new Hono<TenantEnvironment>()
     .get('/systems', context => {
       const items = context.var.tenant.listSystems().map(summarizeSystem);
-      return context.json({ items } satisfies Schemas['SystemList']);
+      return context.json({ items } satisfies Schema.SystemList);
     })
     .get('/systems/:id/points', context => {
       const { tenant } = context.var;
       const system = tenant.getSystem(context.req.param('id'));
-      return context.json({ items: tenant.listPoints(system.id) } satisfies Schemas['PointList']);
+      return context.json({ items: tenant.listPoints(system.id) } satisfies Schema.PointList);
     })
     .get('/reports', context => {
       const { status, type, systemId, cursor } = context.req.query();
@@ -34,7 +34,7 @@ export function createCommonRoutes(data: InMemoryData) {
       for (const report of reports) statusCounts[report.status] += 1;
       const matches = reports.filter(report => !status || report.status === status);
       const page = paginateRows(matches, data.pageSize, cursor);
-      return context.json({ ...page, statusCounts } satisfies Schemas['ReportPage']);
+      return context.json({ ...page, statusCounts } satisfies Schema.ReportPage);
     })
     .get('/reports/:id', context =>
       context.json(context.var.tenant.getReport(context.req.param('id'))),

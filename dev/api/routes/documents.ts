@@ -1,5 +1,5 @@
 import { Hono } from 'hono';
-import type { Schemas } from '../../demo/apiTypes';
+import type * as Schema from '../../../src/networking/generated/api';
 import { renderSystemPdf } from '../../demo/documents';
 import { composeDatasheetPage } from '../../demo/documents/datasheet';
 import type { SessionEnvironment } from '../authentication';
@@ -12,7 +12,7 @@ export function createDocumentRoutes(data: InMemoryData) {
     .get('/systems/:id/documents', context => {
       const { tenant } = context.var;
       const items = tenant.listDocuments(tenant.getSystem(context.req.param('id')).id);
-      return context.json({ items } satisfies Schemas['DocumentList']);
+      return context.json({ items } satisfies Schema.DocumentList);
     })
     .get('/documents/:id/file', async context => {
       const document = findById(

@@ -1,12 +1,12 @@
 import { Hono } from 'hono';
-import type { Schemas } from '../../demo/apiTypes';
+import type * as Schema from '../../../src/networking/generated/api';
 import { requireApiKey, type TenantEnvironment } from '../authentication';
 import type { InMemoryData } from '../data';
 import type { EventLog } from '../eventLog';
 import { createReportDocument } from '../fixtures/documents';
 import { rejectUnknownRoute } from '../http';
 import { storeReading } from '../readings';
-import { getReportWithStatus, incrementVersion } from '../reportChanges';
+import { getReportWithStatus, markUpdated } from '../reportChanges';
 import { createCommonRoutes } from './common';
 
 /** The part of the platform API that the control panel and the simulator call. */
@@ -15,22 +15,22 @@ export function createPlatformRoutes(data: InMemoryData, eventLog: EventLog) {
     .use(requireApiKey(data))
     .route('/', createCommonRoutes(data))
     .post('/readings', async context => {
-      const { readings } = await context.req.json<Schemas['ReadingBatch']>();
+      const { readings } = await context.req.json<Schema.ReadingBatch>();
       const pointIds = new Set(context.var.tenant.listPoints().map(({ id }) => id));
-      const rejectedReadings: Schemas['IngestResult']['rejectedReadings'] = [];
+      const rejectedReadings: Schema.IngestResult['rejectedReadings'] = [];
       readings.forEach(({ pointId, ...reading }, index) => {
         if (pointIds.has(pointId)) storeReading(data, eventLog, pointId, reading);
-        else rejectedReadings.push({ index, code: 'point_not_found' });
+        else rejectedReadings.push({ index, code: 'unknown_point' });
       });
       return context.json({
         acceptedCount: readings.length - rejectedReadings.length,
         duplicateCount: 0,
         rejectedReadings,
-      } satisfies Schemas['IngestResult']);
+      } satisfies Schema.IngestResult);
     })
     .post('/reports/:id/close', context => {
       const report = getReportWithStatus(context.var.tenant, context.req.param('id'), 'submitted');
-      const document = createReportDocument(incrementVersion(report));
+      const document = createReportDocument(markUpdated(report));
       data.documents.push(document);
       report.status = 'closed';
       report.pdfDocumentId = document.id;

@@ -1,18 +1,18 @@
 import { Hono } from 'hono';
-import type { Schemas } from '../../demo/apiTypes';
+import type * as Schema from '../../../src/networking/generated/api';
 import { formatTimestamp } from '../../demo/time';
 import { rejectViewer, type SessionEnvironment } from '../authentication';
 import type { InMemoryData } from '../data';
 import { createOpenReport } from '../fixtures/reports';
 import { createHttpError, findById } from '../http';
 import { freezeMeasurements, setReference } from '../measurements';
-import { getReportWithStatus, incrementVersion, recordTechnicianEdit } from '../reportChanges';
+import { getReportWithStatus, markUpdated, recordTechnicianEdit } from '../reportChanges';
 
 export function createReportRoutes(data: InMemoryData) {
   return new Hono<SessionEnvironment>()
     .post('/', rejectViewer, async context => {
       const { tenant, user } = context.var;
-      const { alarmId, ...input } = await context.req.json<Schemas['NewReport']>();
+      const { alarmId, ...input } = await context.req.json<Schema.NewReport>();
       const storedReport = tenant.listReports().find(({ id }) => id === input.id);
       if (storedReport) return context.json(storedReport, 201);
       const report = createOpenReport({
@@ -33,7 +33,7 @@ export function createReportRoutes(data: InMemoryData) {
       return context.body(null, 204);
     })
     .patch('/:id', rejectViewer, async context => {
-      const patch = await context.req.json<Schemas['ReportPatch']>();
+      const patch = await context.req.json<Schema.ReportPatch>();
       const report = getReportWithStatus(context.var.tenant, context.req.param('id'), 'open');
       report.findings = patch.findings ?? report.findings;
       report.checklist = report.checklist.map(
@@ -44,7 +44,7 @@ export function createReportRoutes(data: InMemoryData) {
     .on(['PUT', 'DELETE'], '/:id/measurements/:pointId', rejectViewer, async context => {
       const { tenant } = context.var;
       const input =
-        context.req.method === 'PUT' ? await context.req.json<Schemas['ReferenceInput']>() : null;
+        context.req.method === 'PUT' ? await context.req.json<Schema.ReferenceInput>() : null;
       const report = getReportWithStatus(tenant, context.req.param('id'), 'open');
       const point = findById(
         tenant.listPoints(report.systemId),
@@ -55,7 +55,7 @@ export function createReportRoutes(data: InMemoryData) {
       return context.json(recordTechnicianEdit(report));
     })
     .post('/:id/submit', rejectViewer, async context => {
-      const visitTimes = JSON.parse((await context.req.text()) || '{}') as Schemas['VisitTimes'];
+      const visitTimes = JSON.parse((await context.req.text()) || '{}') as Schema.VisitTimes;
       const report = getReportWithStatus(context.var.tenant, context.req.param('id'), 'open');
       if (report.findings.trim() === '' && report.photos.length === 0) {
         throw createHttpError(
@@ -70,6 +70,6 @@ export function createReportRoutes(data: InMemoryData) {
       report.submittedBy = context.var.user.displayName;
       report.submittedAt = now;
       freezeMeasurements(data, report, arrivedAt, finishedAt);
-      return context.json(incrementVersion(report));
+      return context.json(markUpdated(report));
     });
 }

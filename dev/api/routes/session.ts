@@ -1,5 +1,5 @@
 import { Hono } from 'hono';
-import type { Schemas } from '../../demo/apiTypes';
+import type * as Schema from '../../../src/networking/generated/api';
 import type { SessionEnvironment } from '../authentication';
 import type { InMemoryData } from '../data';
 import type { EventLog } from '../eventLog';
@@ -13,7 +13,7 @@ export function createSessionRoutes(data: InMemoryData, eventLog: EventLog) {
       return context.body(null, 204);
     })
     .put('/push/registration', async context => {
-      context.var.session.pushRegistration = await context.req.json<Schemas['PushRegistration']>();
+      context.var.session.pushRegistration = await context.req.json<Schema.PushRegistration>();
       return context.body(null, 204);
     })
     .delete('/push/registration', context => {
@@ -32,6 +32,6 @@ export function createSessionRoutes(data: InMemoryData, eventLog: EventLog) {
       return context.json({
         items: context.var.tenant.listEvents(offset),
         nextCursor: String(data.events.length),
-      } satisfies Schemas['EventPage']);
+      } satisfies Schema.EventPage);
     });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Hono, type Context } from 'hono';
-import type { Schemas } from '../../demo/apiTypes';
+import type * as Schema from '../../../src/networking/generated/api';
 import type { InMemoryData, InMemorySession } from '../data';
 import { findById } from '../http';
 import { renderSignInForm } from '../signInPage';
@@ -14,10 +14,9 @@ async function readFormFields(context: Context): Promise<Partial<Record<string, 
 /** The code flow without its protections: no PKCE check, redirect allowlist or token rotation. */
 export function createSignInRoutes(data: InMemoryData) {
   function issueTokens(context: Context, session: InMemorySession | undefined) {
-    if (!session)
-      return context.json({ error: 'invalid_grant' } satisfies Schemas['OAuthError'], 400);
+    if (!session) return context.json({ error: 'invalid_grant' } satisfies Schema.OAuthError, 400);
     if (findById(data.users, 'user', session.userId).disabled) {
-      return context.json({ error: 'access_denied' } satisfies Schemas['OAuthError'], 403);
+      return context.json({ error: 'access_denied' } satisfies Schema.OAuthError, 403);
     }
     session.authorizationCode = null;
     session.accessToken = randomUUID();
@@ -26,7 +25,7 @@ export function createSignInRoutes(data: InMemoryData) {
       token_type: 'Bearer',
       expires_in: ACCESS_TOKEN_LIFETIME_SECONDS,
       refresh_token: session.refreshToken,
-    } satisfies Schemas['TokenResponse']);
+    } satisfies Schema.TokenResponse);
   }
 
   return new Hono()
@@ -46,7 +45,7 @@ export function createSignInRoutes(data: InMemoryData) {
         pushRegistration: null,
       });
       const query = new URLSearchParams({ code, state: context.req.query('state') ?? '' });
-      return context.redirect(`${context.req.query('redirect_uri')}?${query.toString()}`);
+      return context.redirect(`${context.req.query('redirect_uri')}?${query.toString()}`, 303);
     })
     .post('/token', async context => {
       const { code } = await readFormFields(context);

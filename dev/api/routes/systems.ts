@@ -1,5 +1,5 @@
 import { Hono } from 'hono';
-import type { Schemas } from '../../demo/apiTypes';
+import type * as Schema from '../../../src/networking/generated/api';
 import { formatTimestamp } from '../../demo/time';
 import { rejectViewer, type SessionEnvironment } from '../authentication';
 import type { InMemoryData } from '../data';
@@ -10,7 +10,7 @@ import type { Tenant } from '../tenant';
 
 const SYNCED_FINISHED_REPORT_COUNT = 3;
 
-function createSyncItem(tenant: Tenant, system: Schemas['System']): Schemas['SyncItem'] {
+function createSyncItem(tenant: Tenant, system: Schema.System): Schema.SyncItem {
   const reports = tenant.listReports(system.id);
   return {
     system,
@@ -30,7 +30,7 @@ export function createSystemRoutes(data: InMemoryData) {
       const { tenant } = context.var;
       const page = paginateRows(tenant.listSystems(), data.pageSize, context.req.query('cursor'));
       const items = page.items.map(system => createSyncItem(tenant, system));
-      return context.json({ ...page, items } satisfies Schemas['SyncPage']);
+      return context.json({ ...page, items } satisfies Schema.SyncPage);
     })
     .get('/systems/:id', context =>
       context.json(context.var.tenant.getSystem(context.req.param('id'))),
@@ -46,11 +46,11 @@ export function createSystemRoutes(data: InMemoryData) {
         );
         return sensorValue ? [{ ...sensorValue, pointId: point.id }] : [];
       });
-      return context.json({ items } satisfies Schemas['SensorSnapshot']);
+      return context.json({ items } satisfies Schema.SensorSnapshot);
     })
     .get('/points/:id/readings', context => {
       const point = findById(context.var.tenant.listPoints(), 'point', context.req.param('id'));
-      const range = (context.req.query('range') ?? '24h') as Schemas['ChartRange'];
+      const range = (context.req.query('range') ?? '24h') as Schema.ChartRange;
       return context.json(
         data.readingSeries.get(point.id) ?? computeReadingSeries(point, range, data.seedTimeMs),
       );
@@ -62,9 +62,7 @@ export function createSystemRoutes(data: InMemoryData) {
       const alarms = tenant
         .listAlarms(system.id)
         .filter(alarm => !pointId || alarm.pointId === pointId);
-      return context.json(
-        paginateRows(alarms, data.pageSize, cursor) satisfies Schemas['AlarmPage'],
-      );
+      return context.json(paginateRows(alarms, data.pageSize, cursor) satisfies Schema.AlarmPage);
     })
     .post('/alarms/:id/acknowledge', rejectViewer, context => {
       const alarm = findById(context.var.tenant.listAlarms(), 'alarm', context.req.param('id'));

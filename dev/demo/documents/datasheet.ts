@@ -1,13 +1,13 @@
-import type { Schemas } from '../apiTypes';
+import type * as Schema from '../../../src/networking/generated/api';
 import type { Block } from './pdf';
 
 type SystemDetails = Pick<
-  Schemas['System'],
+  Schema.System,
   'systemType' | 'customerName' | 'addressText' | 'installDate' | 'components'
 >;
-type PointDetails = Schemas['Limits'] & { name: string; unit: string };
+type PointDetails = Schema.Limits & { name: string; unit: string };
 
-export function formatPointLabel({ name, unit }: PointDetails): string {
+function formatPointLabel({ name, unit }: PointDetails): string {
   return unit ? `${name}, ${unit}` : name;
 }
 

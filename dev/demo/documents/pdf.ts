@@ -114,12 +114,21 @@ function drawPageHeader({ page, bold }: PageContext, { title, subtitle }: PdfCon
   page.drawText(subtitle, { x: MARGIN, y: PAGE_HEIGHT - 73, size: BODY_SIZE, color: WHITE });
 }
 
-/** The standard PDF fonts limit all text to the Windows-1252 character set. */
-export async function renderPdf(content: PdfContent): Promise<Uint8Array> {
+/** The standard PDF fonts have only Windows-1252, and pdf-lib throws on any other character. */
+function replaceUnsupportedCharacters(content: PdfContent, font: PDFFont): PdfContent {
+  const supportedCharacters = new Set(String.fromCodePoint(...font.getCharacterSet()));
+  const json = JSON.stringify(content).replace(/\P{ASCII}/gu, character =>
+    supportedCharacters.has(character) ? character : '?',
+  );
+  return JSON.parse(json) as PdfContent;
+}
+
+export async function renderPdf(input: PdfContent): Promise<Uint8Array> {
   const pdf = await PDFDocument.create({ updateMetadata: false });
-  pdf.setTitle(content.title);
+  pdf.setTitle(input.title);
   const regular = pdf.embedStandardFont(StandardFonts.Helvetica);
   const bold = pdf.embedStandardFont(StandardFonts.HelveticaBold);
+  const content = replaceUnsupportedCharacters(input, regular);
   content.pages.forEach((blocks, pageIndex) => {
     const page = pdf.addPage(PageSizes.A4);
     const context = { page, regular, bold };

@@ -1,10 +1,10 @@
-import type { Schemas } from '../apiTypes';
+import type * as Schema from '../../../src/networking/generated/api';
 import type { Block } from './pdf';
 
 export function composeReportPage({
   findings,
   checklist,
-}: Pick<Schemas['Report'], 'findings' | 'checklist'>): Block[] {
+}: Pick<Schema.Report, 'findings' | 'checklist'>): Block[] {
   const rows = checklist.map(({ label, done }) => [label, done ? 'Done' : 'Not done']);
   return [
     { heading: 'Findings' },

@@ -1,6 +1,6 @@
-import type { Schemas } from '../apiTypes';
+import type * as Schema from '../../../src/networking/generated/api';
+import { HOUR_MS } from '../../../src/utils/durations';
 import type { DemoSystem } from '../systems/definition';
-import { HOUR_MS } from '../time';
 
 export const REPORT_AUTHOR = 'Service desk';
 export const VISIT_DURATION_MS = 2 * HOUR_MS;
@@ -8,13 +8,13 @@ export const VISIT_DURATION_MS = 2 * HOUR_MS;
 export interface DemoReport {
   id: string;
   system: DemoSystem;
-  type: Schemas['ReportType'];
-  status: Schemas['ReportStatus'];
+  type: Schema.ReportType;
+  status: Schema.ReportStatus;
   title: string;
   /** When the report was created and, unless it is still empty, when the visit began. */
   createdAtMs: number;
   findings: string;
-  checklist: Schemas['ChecklistItem'][];
+  checklist: Schema.ChecklistItem[];
   photos?: { id: string; sceneIndex: number; caption: string }[];
   /** A handheld measurement at the end of the visit. */
   reference?: { pointId: string; value: number };
@@ -41,6 +41,6 @@ const CHECKLIST_LABELS = {
   ],
 };
 
-export function createChecklist(type: Schemas['ReportType'], doneCount = Infinity) {
+export function createChecklist(type: Schema.ReportType, doneCount = Infinity) {
   return CHECKLIST_LABELS[type].map((label, index) => ({ label, done: index < doneCount }));
 }

@@ -1,8 +1,8 @@
+import { HOUR_MS } from '../../../src/utils/durations';
 import { SCENE_INDEXES } from '../scenes';
 import { COOLING_TOWER } from '../systems/industry';
 import { MAIN_POOL } from '../systems/pools';
 import { WELL_CHLORINATION } from '../systems/waterTreatment';
-import { HOUR_MS } from '../time';
 import { createChecklist, type DemoReport } from './definition';
 
 const { pump, controller, tank, footValve, flowCell, injectionValve } = SCENE_INDEXES;

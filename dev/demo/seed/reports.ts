@@ -1,5 +1,5 @@
+import type * as Schema from '../../../src/networking/generated/api';
 import { createFileForm, type ApiClient } from '../apiClient';
-import type { Schemas } from '../apiTypes';
 import { renderSystemPdf } from '../documents';
 import { composeReportPage } from '../documents/reportSummary';
 import { renderScenePhoto } from '../photos';
@@ -23,7 +23,7 @@ async function recordVisit({ platform, technician }: Clients, report: DemoReport
     checklist,
     createdBy: REPORT_AUTHOR,
     createdAt: arrivedAt,
-  } satisfies Schemas['PlatformReportInput']);
+  } satisfies Schema.PlatformReportInput);
   if (findings) await technician.request('PATCH', `/reports/${id}`, { findings, checklist });
   for (const { sceneIndex, ...fields } of photos) {
     const jpeg = await renderScenePhoto(sceneIndex);
@@ -31,7 +31,7 @@ async function recordVisit({ platform, technician }: Clients, report: DemoReport
     await technician.request('POST', `/reports/${id}/photos`, form);
   }
   if (reference) {
-    const input: Schemas['ReferenceInput'] = { value: reference.value, measuredAt: finishedAt };
+    const input: Schema.ReferenceInput = { value: reference.value, measuredAt: finishedAt };
     await technician.request('PUT', `/reports/${id}/measurements/${reference.pointId}`, input);
   }
   if (report.status !== 'open') {
@@ -44,7 +44,7 @@ async function closeReport(platform: ApiClient, report: DemoReport): Promise<voi
   const path = `/platform/reports/${report.id}/close`;
   if (report.photos) return platform.request('POST', path);
   const pdf = await renderSystemPdf(report.system, report.title, [composeReportPage(report)]);
-  const { pdfDocumentId } = await platform.request<Schemas['Report']>(
+  const { pdfDocumentId } = await platform.request<Schema.Report>(
     'POST',
     path,
     createFileForm({}, pdf, 'application/pdf'),
@@ -68,7 +68,7 @@ async function findStoredStatus(platform: ApiClient, reportId: string) {
   const body: unknown = await response.json();
   if (response.status === 404) return null;
   if (!response.ok) throw new Error(`GET ${path} returned ${response.status}`);
-  return (body as Schemas['Report']).status;
+  return (body as Schema.Report).status;
 }
 
 /** Advances each report of a system to its designed status. One that has reached it is skipped. */

@@ -1,12 +1,12 @@
+import type * as Schema from '../../../src/networking/generated/api';
+import { HOUR_MS } from '../../../src/utils/durations';
 import { createFileForm, type ApiClient } from '../apiClient';
-import type { Schemas } from '../apiTypes';
 import { computeReading } from '../curves';
 import { listDemoDocuments, renderSystemPdf } from '../documents';
 import { listReadingTimes, postReadings } from '../gateway';
 import { listDemoReports } from '../reports';
 import { VISIT_DURATION_MS } from '../reports/definition';
 import type { DemoSystem } from '../systems/definition';
-import { HOUR_MS } from '../time';
 
 /** Seven days of readings, and one at each end of every visit for its report's measurements. */
 function listHistoricalReadings(system: DemoSystem, seedTimeMs: number) {
@@ -31,7 +31,7 @@ export async function seedSystem(
   await platform.request(
     'PUT',
     `/platform/systems/${system.id}`,
-    system satisfies Schemas['SystemInput'],
+    system satisfies Schema.SystemInput,
   );
   for (const { id, composePages, ...fields } of listDemoDocuments(system, seedTimeMs)) {
     const pdf = await renderSystemPdf(system, fields.title, composePages());
@@ -49,10 +49,7 @@ export async function acknowledgePastAlarms(
   technician: ApiClient,
   systemId: string,
 ): Promise<void> {
-  const alarms = await technician.request<Schemas['AlarmPage']>(
-    'GET',
-    `/systems/${systemId}/alarms`,
-  );
+  const alarms = await technician.request<Schema.AlarmPage>('GET', `/systems/${systemId}/alarms`);
   for (const alarm of alarms.items.filter(({ endedAt }) => endedAt !== null)) {
     await technician.request('POST', `/alarms/${alarm.id}/acknowledge`);
   }

@@ -1,4 +1,4 @@
-import type { Schemas } from '../apiTypes';
+import type * as Schema from '../../../src/networking/generated/api';
 
 /** A value is `level` plus each term below, scaled by its amplitude in the point's unit. */
 export interface Curve {
@@ -23,7 +23,7 @@ interface PointDefinition {
   silentHours?: number;
 }
 
-type MasterData = Omit<Schemas['SystemInput'], 'components' | 'points'> & {
+type MasterData = Omit<Schema.SystemInput, 'components' | 'points'> & {
   id: string;
   orgId: string;
   chemical: 'sulfuricAcid' | 'sodiumHypochlorite' | 'sodiumHydroxide';
@@ -38,10 +38,10 @@ interface SystemDefinition extends MasterData {
 }
 
 export type DemoPoint = Omit<PointDefinition, 'limits'> &
-  Schemas['Limits'] & { id: string; systemId: string };
+  Schema.Limits & { id: string; systemId: string };
 
 export interface DemoSystem extends MasterData {
-  components: Schemas['SystemComponent'][];
+  components: Schema.SystemComponent[];
   points: DemoPoint[];
 }
 
