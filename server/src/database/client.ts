@@ -3,6 +3,8 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** TCP probes detect a database host that disappears without closing its connections. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -11,6 +13,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // A lost connection emits `error` on its client, and also on the pool while it is idle.
   // Either event terminates the process when it has no listener.

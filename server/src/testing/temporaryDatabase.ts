@@ -12,7 +12,7 @@ function getDatabaseUrl(databaseName: string): URL {
   return url;
 }
 
-async function runMaintenanceStatement(statement: string): Promise<void> {
+export async function runMaintenanceStatement(statement: string): Promise<void> {
   const url = getDatabaseUrl('postgres');
   const client = new pg.Client(url.href);
   await client.connect().catch((error: NodeJS.ErrnoException) => {
@@ -32,6 +32,7 @@ export async function createTemporaryDatabase() {
   const name = `doseline_test_${randomBytes(6).toString('hex')}`;
   await runMaintenanceStatement(`create database ${name}`);
   return {
+    name,
     url: getDatabaseUrl(name).href,
     dropDatabase: () => runMaintenanceStatement(`drop database ${name} with (force)`),
   };

@@ -1,7 +1,7 @@
 import { html } from 'hono/html';
 import { renderErrorMessage, renderHiddenFields, renderPage } from './layout.js';
 
-export const WRONG_CREDENTIALS_MESSAGE = 'The email or password is incorrect. Try again.';
+export const WRONG_CREDENTIALS_MESSAGE = 'The email or password is incorrect.';
 
 export function formatRateLimitMessage(retryAfterSeconds: number): string {
   const minuteCount = Math.ceil(retryAfterSeconds / 60);
