@@ -1,5 +1,5 @@
 import type { SystemStatus } from '../networking/generated/api';
-import type { StatusTone } from '../theme/colors';
+import type { ColorName, StatusTone } from '../theme/colors';
 import type { IconName } from './Icon';
 
 interface StatusAppearance {
@@ -14,4 +14,14 @@ export const STATUS_APPEARANCE: Record<SystemStatus, StatusAppearance> = {
   warning: { label: 'Warning', icon: 'triangle-exclamation', tone: 'warning' },
   offline: { label: 'Offline', icon: 'link-slash', tone: 'neutral' },
   ok: { label: 'OK', icon: 'circle-check', tone: 'ok' },
+};
+
+export const STATUSES_WORST_FIRST: readonly SystemStatus[] = ['alarm', 'warning', 'offline', 'ok'];
+
+/** For rings, dots and bands, which carry no text. */
+export const STATUS_FILL_COLORS: Record<StatusTone, ColorName> = {
+  alarm: 'alarmFill',
+  warning: 'warningFill',
+  neutral: 'neutral',
+  ok: 'primary',
 };

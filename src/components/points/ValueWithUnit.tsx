@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { COMPACT_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '../../theme/scales';
+import { ThemedText } from '../ThemedText';
+
+interface ValueWithUnitProps {
+  valueText: string;
+  unit: string;
+  variant: TextVariant;
+  color: ColorName;
+}
+
+/** The longest value that fits a tile at full size on a 320 pt screen. */
+const FULL_SIZE_LENGTH = 6;
+
+/** A number is never truncated: a long one shrinks, and the unit wraps below it. */
+export function ValueWithUnit({ valueText, unit, variant, color }: ValueWithUnitProps) {
+  const scale = Math.min(1, (FULL_SIZE_LENGTH + 1) / (valueText.length + 1));
+  const fontSize = Math.max(TYPOGRAPHY[variant].fontSize * scale, TYPOGRAPHY.footnote.fontSize);
+  return (
+    <View style={styles.row}>
+      <ThemedText
+        variant={variant}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={{ fontSize }}>
+        {valueText}
+      </ThemedText>
+      {unit !== '' && (
+        <ThemedText
+          variant={variant === 'heading' ? 'footnote' : 'label'}
+          color={color === 'onSurface' ? 'onSurfaceVariant' : color}
+          numberOfLines={1}>
+          {unit}
+        </ThemedText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
+});

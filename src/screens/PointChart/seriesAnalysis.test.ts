@@ -1,0 +1,28 @@
+import { describeSeries, getStatistics } from './seriesAnalysis';
+
+const BUCKETS = [
+  { ts: '2027-01-08T00:00:00Z', min: 690, max: 710, average: 700, readingCount: 9 },
+  { ts: '2027-01-08T09:00:00Z', min: 800, max: 800, average: 800, readingCount: 1 },
+];
+
+it('weights the average by the number of readings in each bucket', () => {
+  expect(getStatistics(BUCKETS)).toEqual({ minimum: 690, average: 710, maximum: 800 });
+});
+
+it('gives a flat line its exact value as the average', () => {
+  const bucket = { min: 0.1, max: 0.1, average: 0.1, readingCount: 1 };
+
+  expect(getStatistics([bucket, bucket, bucket]).average).toBe(0.1);
+});
+
+it('summarizes the extremes and gaps for a screen reader', () => {
+  const summary = describeSeries(
+    { bucketSeconds: 300, buckets: BUCKETS },
+    { name: 'Redox', decimalPlaces: 0 },
+    'the last 24 hours',
+  );
+
+  expect(summary).toBe(
+    'Chart of Redox in the last 24 hours. Minimum 690, average 710, maximum 800. 1 gap without readings.',
+  );
+});

@@ -1,0 +1,148 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { COMPACT_TILE_HEIGHT, CompactTile } from '../../components/points/CompactTile';
+import { Skeleton } from '../../components/Skeleton';
+import { STATUS_APPEARANCE, STATUS_FILL_COLORS } from '../../components/statusAppearance';
+import { StatusBadge } from '../../components/StatusBadge';
+import { getSystemIcon } from '../../components/systems/equipmentIcons';
+import type { SystemRowProps } from '../../components/systems/SystemList';
+import { ThemedText } from '../../components/ThemedText';
+import { useLivePoints } from '../../hooks/useLivePoints';
+import type { Theme } from '../../theme/theme';
+import { useTheme } from '../../theme/ThemeProvider';
+import { useStyles } from '../../theme/useStyles';
+import { getSystemCardModel } from './systemCardModel';
+
+const RING_SIZE = 48;
+/** On a narrower window, or with larger text, the name needs the icon's space. */
+const MIN_WIDTH_WITH_ICON = 340;
+
+export const SystemCard = memo(function SystemCard({
+  system,
+  isVisible,
+  isOutdated,
+}: SystemRowProps) {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const { pointsQuery, pointContext } = useLivePoints(system, isVisible);
+  const model = getSystemCardModel({
+    system,
+    isOutdated,
+    points: pointsQuery.data ?? [],
+    pointContext,
+  });
+  const ringColor =
+    STATUS_FILL_COLORS[isOutdated ? 'neutral' : STATUS_APPEARANCE[system.status].tone];
+
+  return (
+    <Card
+      aria-label={model.accessibleName}
+      onPress={() => navigation.navigate('SystemDetail', { systemId: system.id })}
+      style={styles.card}>
+      <View style={styles.header}>
+        {width / fontScale >= MIN_WIDTH_WITH_ICON && (
+          <View style={[styles.ring, { borderColor: colors[ringColor] }]}>
+            <View style={styles.ringCenter}>
+              <Icon name={getSystemIcon(system)} size={17} color="onSurfaceVariant" />
+            </View>
+          </View>
+        )}
+        <View style={styles.expanded}>
+          <ThemedText variant="heading" numberOfLines={4}>
+            {system.name}
+          </ThemedText>
+          <ThemedText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+            {system.addressText}
+          </ThemedText>
+        </View>
+        <StatusBadge status={system.status} isOutdated={isOutdated} />
+      </View>
+      {pointsQuery.state === 'loading' && <ValuesSkeleton />}
+      {model.values.length > 0 && (
+        <View style={styles.row}>
+          {model.values.map(({ name, valueText, unit, tone, status }, index) => (
+            <CompactTile
+              key={index}
+              name={name}
+              valueText={valueText}
+              unit={unit}
+              tone={tone}
+              icon={status && status !== 'ok' ? STATUS_APPEARANCE[status].icon : undefined}
+            />
+          ))}
+        </View>
+      )}
+      <View style={styles.row}>
+        <ThemedText
+          variant="caption"
+          color={system.stalePointCount > 0 && !isOutdated ? 'warning' : 'onSurfaceVariant'}
+          style={styles.expanded}>
+          {model.activityText}
+        </ThemedText>
+        <ThemedText
+          variant="captionMedium"
+          color={system.openReportCount > 0 ? 'primary' : 'onSurfaceVariant'}>
+          {model.reportsText}
+        </ThemedText>
+      </View>
+    </Card>
+  );
+});
+
+function ValuesSkeleton() {
+  const { radius } = useTheme();
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.row}>
+      {[0, 1, 2].map(index => (
+        <Skeleton key={index} flex={1} height={COMPACT_TILE_HEIGHT} borderRadius={radius.tile} />
+      ))}
+    </View>
+  );
+}
+
+export function SystemCardSkeleton() {
+  const styles = useStyles(createStyles);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Skeleton width={RING_SIZE} height={RING_SIZE} />
+        <View style={[styles.expanded, styles.skeletonLines]}>
+          <Skeleton width="60%" height={14} />
+          <Skeleton width="85%" height={10} />
+        </View>
+        <Skeleton width={70} height={26} />
+      </View>
+      <ValuesSkeleton />
+      <Skeleton width="35%" height={17} />
+    </Card>
+  );
+}
+
+const createStyles = ({ colors, spacing, radius }: Theme) =>
+  StyleSheet.create({
+    card: { gap: spacing.md, marginTop: spacing.xs, marginBottom: spacing.sm },
+    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    ring: {
+      width: RING_SIZE,
+      height: RING_SIZE,
+      padding: 2,
+      borderWidth: 2,
+      borderRadius: radius.full,
+    },
+    ringCenter: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.full,
+      backgroundColor: colors.surfaceVariant,
+    },
+    expanded: { flex: 1 },
+    row: { flexDirection: 'row', gap: spacing.sm },
+    skeletonLines: { gap: spacing.md },
+  });
