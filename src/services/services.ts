@@ -18,6 +18,8 @@ export function createServices(options: ServiceOptions) {
   async function runBackgroundTask(): Promise<void> {
     await sessionManager.restoreSession();
     await sessionManager.getSession()?.runBackgroundTask();
+    // The OS may suspend the process next, so an expiry that the task detected must finish first.
+    await sessionManager.waitForTransition();
   }
 
   return { device, preferences, sessionManager, runBackgroundTask };

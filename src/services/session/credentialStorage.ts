@@ -1,6 +1,8 @@
+import { Mutex } from 'async-mutex';
 import type { Device } from '../../device/device';
 import type { User } from '../../networking/generated/api';
 import type { Tokens } from '../../networking/publicApi';
+import { runCleanupSteps } from './cleanup';
 
 const USER_KEY = 'user';
 const EXPIRED_SESSION_KEY = 'expiredSession';
@@ -25,6 +27,7 @@ export type CredentialStorage = ReturnType<typeof createCredentialStorage>;
  * left over from a previous installation, and are not a session.
  */
 export function createCredentialStorage({ keychain, keyValueStore }: Device) {
+  const mutex = new Mutex();
   const saveTokens = (tokens: Tokens) => keychain.writeSecret(JSON.stringify(tokens));
   const saveUser = (user: User) => keyValueStore.setItem(USER_KEY, JSON.stringify(user));
 
@@ -46,13 +49,26 @@ export function createCredentialStorage({ keychain, keyValueStore }: Device) {
     await keyValueStore.removeItem(EXPIRED_SESSION_KEY);
   }
 
+  function deleteCredentials(): Promise<void> {
+    return runCleanupSteps([() => keyValueStore.removeItem(USER_KEY), keychain.deleteSecret]);
+  }
+
+  /** A late write of an ended session would replace the next session's credentials. */
+  function writeUnlessAborted(sessionSignal: AbortSignal, write: () => Promise<void>) {
+    return mutex.runExclusive(async () => {
+      if (!sessionSignal.aborted) await write();
+    });
+  }
+
   return {
     loadCredentials,
-    saveCredentials,
-    saveTokens,
-    saveUser,
-    deleteCredentials: () =>
-      Promise.all([keyValueStore.removeItem(USER_KEY), keychain.deleteSecret()]),
+    saveCredentials: (credentials: Credentials) =>
+      mutex.runExclusive(() => saveCredentials(credentials)),
+    deleteCredentials: () => mutex.runExclusive(deleteCredentials),
+    updateTokens: (tokens: Tokens, sessionSignal: AbortSignal) =>
+      writeUnlessAborted(sessionSignal, () => saveTokens(tokens)),
+    updateUser: (user: User, sessionSignal: AbortSignal) =>
+      writeUnlessAborted(sessionSignal, () => saveUser(user)),
     loadExpiredSession: async () =>
       parseJson<ExpiredSession>(await keyValueStore.getItem(EXPIRED_SESSION_KEY)),
     saveExpiredSession: (session: ExpiredSession) =>

@@ -5,7 +5,11 @@ import { createEventDelivery } from '../push/eventDelivery';
 import type { PushServiceFactory } from '../push/pushService';
 import { createSyncScheduler } from '../sync/syncScheduler';
 import { runCleanupSteps } from './cleanup';
-import { createSessionContext, type SessionContextOptions } from './sessionContext';
+import {
+  createSessionContext,
+  type SessionContextOptions,
+  type SessionEndReason,
+} from './sessionContext';
 
 export interface SessionOptions extends SessionContextOptions {
   createPushService: PushServiceFactory;
@@ -16,28 +20,29 @@ export type Session = Awaited<ReturnType<typeof openSession>>;
 /** Opens the user's database and starts their services. It waits for no request. */
 export async function openSession(options: SessionOptions) {
   const controller = new AbortController();
-  const context = await createSessionContext(options, controller.signal);
+  const onRefreshRejected = () => {
+    // Before the request rejects, so that the outbox does not record it as the entry's failure.
+    abortWork();
+    options.onRefreshRejected();
+  };
+  const context = await createSessionContext({ ...options, onRefreshRejected }, controller.signal);
   const { device, connection, database, queries } = context;
   const outbox = createOutbox(context);
   const sync = createSyncScheduler(context);
   const documents = createDocumentService(context);
+  // Starts the due syncs too: at once, on foreground and on reconnect, each after reading the feed.
   const events = createEventDelivery(context, sync, options.createPushService);
 
-  function resumeWork() {
-    void outbox.sendNow();
-    void sync.syncIfDue();
-  }
-
   connection.subscribeToReconnect(() => {
-    resumeWork();
+    void outbox.sendNow();
     void queries.requestRefresh();
   });
   const unsubscribeFromLifecycle = device.lifecycle.subscribe(isInForeground => {
     if (!isInForeground) return;
-    if (connection.isOnline()) resumeWork();
+    if (connection.isOnline()) void outbox.sendNow();
     else void connection.probeServer();
   });
-  resumeWork();
+  void outbox.sendNow();
 
   async function runBackgroundTask(): Promise<void> {
     await connection.probeServer();
@@ -52,7 +57,7 @@ export async function openSession(options: SessionOptions) {
   }
 
   /** The session's files stay. */
-  async function closeSession(reason: 'expired' | 'signedOut'): Promise<void> {
+  async function closeSession(reason: SessionEndReason): Promise<void> {
     abortWork();
     await runCleanupSteps([() => events.stopDelivery(reason), database.close]);
   }

@@ -17,6 +17,9 @@ import type { Credentials, CredentialStorage } from './credentialStorage';
 import { loadServerClock, type ServerClock } from './serverClock';
 import { getUserDirectories, type UserDirectories } from './userDirectories';
 
+/** `replaced`: a hosted sign-in succeeded while this session was locked. */
+export type SessionEndReason = 'expired' | 'replaced' | 'signedOut';
+
 /** What the services of one session share. */
 export interface SessionContext {
   device: Device;
@@ -67,11 +70,17 @@ export async function createSessionContext(
       connection.recordResponse();
     },
   });
-  const connection = createConnection(device.connectivity, () => checkServerHealth(client), signal);
+  // Through `client`, a captive portal's answer to the probe would count as the server's.
+  const probeClient = createHttpClient({ serverUrl, httpAdapter, signal });
+  const connection = createConnection(
+    device.connectivity,
+    () => checkServerHealth(probeClient),
+    signal,
+  );
   const runAuthorized = createAuthorizer({
     client,
     initialTokens: credentials.tokens,
-    saveTokens: credentialStorage.saveTokens,
+    saveTokens: tokens => credentialStorage.updateTokens(tokens, signal),
     onRefreshRejected: options.onRefreshRejected,
   });
   const downloadFile = createDownloader({
@@ -83,7 +92,7 @@ export async function createSessionContext(
   });
 
   const userStore = createStore(() => credentials.user);
-  userStore.subscribe(user => void credentialStorage.saveUser(user).catch(reportFailure));
+  userStore.subscribe(user => void credentialStorage.updateUser(user, signal).catch(reportFailure));
 
   function reportFailure(error: unknown) {
     if (signal.aborted || isRejection(error)) return;

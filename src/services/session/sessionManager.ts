@@ -1,5 +1,8 @@
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { waitForDelay } from '../../utils/delay';
 import { createSingleFlight } from '../../utils/singleFlight';
+import { assignPreferences } from '../preferences';
 import { runCleanupSteps } from './cleanup';
 import {
   createCredentialStorage,
@@ -8,7 +11,7 @@ import {
 } from './credentialStorage';
 import { openSession, type Session, type SessionOptions } from './session';
 import { classifySignInError, requestCredentials, type SignInFailure } from './signIn';
-import { countUnsentEntries, deleteOtherUsersData } from './userDirectories';
+import { countUnsentEntries, deleteOtherUsersData, getUserKey } from './userDirectories';
 
 /** Sign out must not wait long for an unreachable server. */
 const REVOCATION_TIMEOUT_MS = 4000;
@@ -25,12 +28,22 @@ export type SessionManagerOptions = Omit<
   'credentials' | 'credentialStorage' | 'onRefreshRejected'
 >;
 
+/** The timeout also covers a token refresh that precedes the request. */
+function revokeSession({ api, signal, reportFailure }: Session): Promise<void> {
+  return Promise.race([
+    api.revokeSession(REVOCATION_TIMEOUT_MS).catch(reportFailure),
+    waitForDelay(REVOCATION_TIMEOUT_MS, signal),
+  ]);
+}
+
 export function createSessionManager(options: SessionManagerOptions) {
   const { device, preferences } = options;
   const credentialStorage = createCredentialStorage(device);
   const store = createStore<SessionState>(() => ({ phase: 'loading' }));
   const setState = (state: SessionState) => store.setState(state, true);
-  let restoration: Promise<void> | undefined;
+  // A locked session can expire during the hosted sign-in, so transitions run one at a time.
+  const transitionMutex = new Mutex();
+  let isRestored = false;
 
   function getSession(): Session | null {
     const state = store.getState();
@@ -38,48 +51,71 @@ export function createSessionManager(options: SessionManagerOptions) {
   }
 
   async function startSession(credentials: Credentials) {
-    const onRefreshRejected = () => void expireSession();
-    const session = await openSession({
+    const hasUserChanged = assignPreferences(preferences, getUserKey(credentials.user));
+    if (hasUserChanged) await runCleanupSteps([device.notifications.cancelAllNotifications]);
+    const session: Session = await openSession({
       ...options,
       credentials,
       credentialStorage,
-      onRefreshRejected,
+      onRefreshRejected: () => void transitionMutex.runExclusive(() => expireSession(session)),
     });
     setState({ phase: 'signedIn', session });
   }
 
-  async function loadStoredSession() {
+  /** A failure is not final: the keychain can be unreadable for a background task only. */
+  async function restoreSession() {
+    if (isRestored || getSession()) return;
     try {
       await preferences.persist.rehydrate();
+      // The default preferences would open the session without its biometric lock.
+      if (!preferences.persist.hasHydrated()) throw new Error('stored preferences are unreadable');
       const credentials = await credentialStorage.loadCredentials();
-      if (credentials) return await startSession(credentials);
-      setState({
-        phase: 'signedOut',
-        expiredSession: await credentialStorage.loadExpiredSession(),
-      });
+      if (credentials) {
+        await startSession(credentials);
+      } else {
+        const expiredSession = await credentialStorage.loadExpiredSession();
+        setState({ phase: 'signedOut', expiredSession });
+      }
+      isRestored = true;
     } catch (error) {
       console.warn(error);
       setState({ phase: 'signedOut', expiredSession: null });
     }
   }
 
+  async function endSession(session: Session, reason: 'replaced' | 'signedOut') {
+    setState({ phase: 'loading' });
+    await revokeSession(session);
+    await session.closeSession(reason);
+  }
+
+  async function replaceSession(credentials: Credentials) {
+    const lockedSession = getSession();
+    if (lockedSession) {
+      await endSession(lockedSession, 'replaced');
+      setState({ phase: 'signedOut', expiredSession: null });
+    }
+    await credentialStorage.saveCredentials(credentials);
+    await runCleanupSteps([() => deleteOtherUsersData(device, credentials.user)]);
+    await startSession(credentials);
+  }
+
   const signIn = createSingleFlight(async (): Promise<SignInResult> => {
     try {
       const credentials = await requestCredentials(options);
       if (!credentials) return 'cancelled';
-      await credentialStorage.saveCredentials(credentials);
-      await runCleanupSteps([() => deleteOtherUsersData(device, credentials.user)]);
-      await startSession(credentials);
+      await transitionMutex.runExclusive(() => replaceSession(credentials));
       return 'signedIn';
     } catch (error) {
-      return classifySignInError(error);
+      const failure = classifySignInError(error);
+      if (failure === 'unexpectedError') console.warn(error);
+      return failure;
     }
   });
 
   /** Keeps the user's directories, so that unsent work is sent when they sign in again. */
-  async function expireSession() {
-    const session = getSession();
-    if (!session) return;
+  async function expireSession(session: Session) {
+    if (session !== getSession()) return;
     setState({ phase: 'loading' });
     await session.closeSession('expired');
     const expiredSession = {
@@ -95,9 +131,7 @@ export function createSessionManager(options: SessionManagerOptions) {
   async function signOut() {
     const session = getSession();
     if (!session) return;
-    setState({ phase: 'loading' });
-    await session.api.revokeSession(REVOCATION_TIMEOUT_MS).catch(session.reportFailure);
-    await session.closeSession('signedOut');
+    await endSession(session, 'signedOut');
     await runCleanupSteps([
       credentialStorage.deleteCredentials,
       () => device.fileSystem.deletePath(session.directories.persistent),
@@ -110,8 +144,10 @@ export function createSessionManager(options: SessionManagerOptions) {
     store,
     getSession,
     /** Loads the preferences and the stored session, once for the UI and background tasks alike. */
-    restoreSession: () => (restoration ??= loadStoredSession()),
+    restoreSession: () => transitionMutex.runExclusive(restoreSession),
+    /** An open session stays open unless the hosted sign-in succeeds. */
     signIn,
-    signOut,
+    signOut: () => transitionMutex.runExclusive(signOut),
+    waitForTransition: () => transitionMutex.waitForUnlock(),
   };
 }

@@ -11,8 +11,8 @@ export interface UserDirectories {
   cache: string;
 }
 
-/** `~` cannot occur in an id. */
-function getDirectoryName(user: User): string {
+/** Unique across organisations, because `~` cannot occur in an id. */
+export function getUserKey(user: User): string {
   return `${user.orgId}~${user.id}`;
 }
 
@@ -24,7 +24,7 @@ function getDirectoriesByName(fileSystem: FileSystem, name: string): UserDirecto
 }
 
 export function getUserDirectories(fileSystem: FileSystem, user: User): UserDirectories {
-  return getDirectoriesByName(fileSystem, getDirectoryName(user));
+  return getDirectoriesByName(fileSystem, getUserKey(user));
 }
 
 export async function countUnsentEntries(
@@ -43,7 +43,7 @@ export async function countUnsentEntries(
 export async function deleteOtherUsersData(device: Device, currentUser: User): Promise<void> {
   const { fileSystem } = device;
   const names = await fileSystem.listDirectory(`${fileSystem.documentDirectory}/users`);
-  for (const name of names.filter(name => name !== getDirectoryName(currentUser))) {
+  for (const name of names.filter(name => name !== getUserKey(currentUser))) {
     const directories = getDirectoriesByName(fileSystem, name);
     await fileSystem.deletePath(directories.cache);
     if ((await countUnsentEntries(device, directories)) === 0) {

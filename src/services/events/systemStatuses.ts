@@ -1,0 +1,58 @@
+import type { Transaction } from '../../database/database';
+import { writeResponses, type ResponseRow } from '../../database/responseRepository';
+import type { FeedEvent, SystemStatus } from '../../networking/generated/api';
+import { getSystemListResource, getSystemResource } from '../resources/systemResources';
+import type { SessionContext } from '../session/sessionContext';
+
+/** A claim discards the response in flight. Claiming for every event of a busy fleet would discard all. */
+const MIN_CLAIM_INTERVAL_MS = 15_000;
+
+async function createChangedRows(transaction: Transaction, statuses: Map<string, SystemStatus>) {
+  const rows: ResponseRow[] = [];
+  const listResource = getSystemListResource();
+  const list = await listResource.read(transaction);
+  if (list?.data.some(({ id, status }) => (statuses.get(id) ?? status) !== status)) {
+    const systems = list.data.map(system => ({
+      ...system,
+      status: statuses.get(system.id) ?? system.status,
+    }));
+    rows.push(listResource.createRow(systems, list.refreshedAt));
+  }
+  for (const [systemId, status] of statuses) {
+    const resource = getSystemResource(systemId);
+    const system = await resource.read(transaction);
+    if (system && system.data.status !== status) {
+      rows.push(resource.createRow({ ...system.data, status }, system.refreshedAt));
+    }
+  }
+  return rows;
+}
+
+/** Returns a function that writes the events' statuses to the stored list and systems. */
+export function createStatusWriter({ database, queries, createWriteGuard }: SessionContext) {
+  const claimTimes = new Map<string, number>();
+
+  function claimRows(rows: ResponseRow[]) {
+    const claimRow = createWriteGuard();
+    for (const { key } of rows) {
+      if (Date.now() - (claimTimes.get(key) ?? 0) < MIN_CLAIM_INTERVAL_MS) continue;
+      claimTimes.set(key, Date.now());
+      claimRow('responses', key);
+    }
+  }
+
+  return async (events: FeedEvent[]): Promise<void> => {
+    const statuses = new Map(events.map(event => [event.systemId, event.systemStatus]));
+    const hasChanged = await database.runTransaction(async transaction => {
+      const rows = await createChangedRows(transaction, statuses);
+      claimRows(rows);
+      await writeResponses(transaction, rows);
+      return rows.length > 0;
+    });
+    if (!hasChanged) return;
+    await Promise.all([
+      queries.publishStoredChange(['systems']),
+      queries.publishStoredChange(['system']),
+    ]);
+  };
+}
