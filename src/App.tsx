@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -14,7 +14,6 @@ export function App({ services }: { services: Services }) {
   const { appearance } = services.device;
   const theme = useStore(services.preferences, preferences => preferences.theme);
   const deviceColorScheme = useSyncExternalStore(appearance.subscribe, appearance.getColorScheme);
-  useEffect(() => void services.sessionManager.restoreSession(), [services]);
 
   return (
     <GestureHandlerRootView>

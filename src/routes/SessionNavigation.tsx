@@ -1,0 +1,51 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationContainerRef,
+  StackActions,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import type { NotificationTarget } from '../device/notifications';
+import { useServices } from '../hooks/useServices';
+import { useTheme } from '../theme/ThemeProvider';
+import { MainStack } from './MainStack';
+import { createNavigationTheme } from './navigationTheme';
+import type { MainStackParameters } from './parameters';
+
+/** Pushes a new screen, because a mounted one may hold unsaved input for another report. */
+function openTarget(
+  navigation: NavigationContainerRef<MainStackParameters>,
+  { channel, systemId, reportId }: NotificationTarget,
+) {
+  if (reportId) {
+    const route = navigation.getCurrentRoute();
+    const isOpen =
+      route?.params && 'reportId' in route.params && route.params.reportId === reportId;
+    if (!isOpen) navigation.dispatch(StackActions.push('ReportDetail', { reportId }));
+  } else if (systemId) {
+    navigation.dispatch(StackActions.push('SystemDetail', { systemId }));
+  } else {
+    const screen = channel === 'reports' ? 'Reports' : 'Monitoring';
+    navigation.navigate('Home', { screen }, { pop: true });
+  }
+}
+
+/** Mounted only once the session is unlocked. Until then, the device holds a pressed notification. */
+export function SessionNavigation() {
+  const { notifications } = useServices().device;
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigation = useNavigationContainerRef<MainStackParameters>();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady) return;
+    return notifications.subscribeToPresses(target => openTarget(navigation, target));
+  }, [isReady, navigation, notifications]);
+
+  return (
+    <NavigationContainer ref={navigation} theme={navigationTheme} onReady={() => setIsReady(true)}>
+      <MainStack />
+    </NavigationContainer>
+  );
+}
