@@ -1,0 +1,5 @@
+import logoUrl from '../../src/assets/logo.svg';
+
+export function AppIcon({ size }: { size: number }) {
+  return <img className="app-icon" src={logoUrl} alt="" style={{ fontSize: size }} />;
+}

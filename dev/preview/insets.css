@@ -1,0 +1,4 @@
+:root {
+  --top-inset: 50px;
+  --bottom-inset: 22px;
+}
