@@ -33,6 +33,8 @@ export async function openDatabase(driver: SqliteDriver, directory: string): Pro
       const rows = await connection.runStatement(statement, parameters);
       return { rows: method === 'get' ? (rows[0] as SqliteValue[]) : rows };
     },
+    // The driver reads `casing` only from its third parameter; the second is a batch callback.
+    undefined,
     { casing: 'snake_case' },
   );
   const mutex = new Mutex();

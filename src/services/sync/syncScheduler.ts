@@ -1,5 +1,4 @@
 import { defineSetting } from '../../database/settingsRepository';
-import { createSingleFlight } from '../../utils/singleFlight';
 import type { SessionContext } from '../session/sessionContext';
 import { runFullSync } from './fullSync';
 
@@ -9,15 +8,18 @@ const RETRY_DELAY_MS = 30_000;
 /** Zero from the start of a sync until its last thumbnail, so that an interrupted one is repeated. */
 const nextSyncTimeSetting = defineSetting<number>('nextSyncTime');
 
-/** Neither function rejects. */
+/** None of these functions rejects. */
 export interface SyncScheduler {
   /** Joins the running sync if there is one. Resolves with whether the sync was complete. */
   syncNow: () => Promise<boolean>;
+  /** Like `syncNow`, but never joins a sync that started before this call. */
+  syncAfterRunning: () => Promise<boolean>;
   syncIfDue: () => Promise<void>;
 }
 
 export function createSyncScheduler(context: SessionContext): SyncScheduler {
   const { clock, connection, database, signal, reportFailure } = context;
+  let runningSync: Promise<boolean> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
 
@@ -25,7 +27,7 @@ export function createSyncScheduler(context: SessionContext): SyncScheduler {
     return database.runTransaction(transaction => nextSyncTimeSetting.write(transaction, time));
   }
 
-  const syncNow = createSingleFlight(async () => {
+  async function runSync() {
     clearTimeout(retryTimer);
     try {
       await saveNextSyncTime(0);
@@ -36,8 +38,17 @@ export function createSyncScheduler(context: SessionContext): SyncScheduler {
       reportFailure(error);
       if (!signal.aborted) retryTimer = setTimeout(() => void syncIfDue(), RETRY_DELAY_MS);
       return false;
+    } finally {
+      runningSync = null;
     }
-  });
+  }
+
+  const syncNow = () => (runningSync ??= runSync());
+
+  async function syncAfterRunning() {
+    await runningSync;
+    return syncNow();
+  }
 
   async function syncIfDue() {
     const nextSyncTime = await database
@@ -46,5 +57,5 @@ export function createSyncScheduler(context: SessionContext): SyncScheduler {
     if (connection.isOnline() && clock.getTime() >= (nextSyncTime ?? 0)) await syncNow();
   }
 
-  return { syncNow, syncIfDue };
+  return { syncNow, syncAfterRunning, syncIfDue };
 }

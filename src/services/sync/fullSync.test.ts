@@ -1,0 +1,114 @@
+import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
+import { readStoredData, readStoredReport } from '../../../dev/testing/storedData';
+import { loadPhotoFile } from '../photos/photoFiles';
+import { getAlarmListResource } from '../resources/alarmResources';
+import {
+  getDocumentListResource,
+  getPointListResource,
+  getSystemResource,
+} from '../resources/systemResources';
+
+const countSyncRequests = phone =>
+  phone.network.requests.filter(request => request.path === '/sync').length;
+
+function archiveSystem(server, systemId) {
+  server.data.systems = server.data.systems.filter(system => system.id !== systemId);
+}
+
+it.each([
+  ['points', getPointListResource('S-103'), 'S-103-ph'],
+  ['documents', getDocumentListResource('S-103'), 'S-103-manual'],
+])('stores the %s of a system that was never opened', async (_name, resource, expectedId) => {
+  const { relaunch } = await startSyncedServices('offline');
+
+  const { session } = await relaunch();
+
+  expect((await readStoredData(session, resource)).map(item => item.id)).toContain(expectedId);
+});
+
+it("stores the thumbnails of an open report's photos", async () => {
+  const { phone, session } = await startSyncedServices('offline');
+  phone.disk.clearCacheDirectory();
+
+  const path = await loadPhotoFile(session, { reportId: 'R-3', id: 'R-3-P1' }, 'thumbnail');
+
+  expect(phone.disk.readFile(path).length).toBeGreaterThan(0);
+});
+
+it('removes a system that the server no longer lists, with its reports', async () => {
+  const { server, session } = await startSyncedServices();
+  archiveSystem(server, 'S-101');
+
+  await session.sync.syncAfterRunning();
+
+  expect(await readStoredData(session, getSystemResource('S-101'))).toBeUndefined();
+  expect(await readStoredReport(session, 'R-2')).toBeUndefined();
+});
+
+it('removes nothing when a page fails', async () => {
+  const { phone, server, session } = await startSyncedServices();
+  archiveSystem(server, 'S-101');
+  server.data.pageSize = 2;
+  phone.network.addInterceptor((request, forward) =>
+    request.url.includes('/sync?cursor') ? new Response(null, { status: 503 }) : forward(),
+  );
+
+  expect(await session.sync.syncAfterRunning()).toBe(false);
+
+  expect(await readStoredData(session, getSystemResource('S-101'))).toMatchObject({ id: 'S-101' });
+});
+
+it('keeps a report with unsent work, and its system', async () => {
+  const { phone, server, session } = await startSyncedServices();
+  phone.network.injectFault({ method: 'PATCH', fault: 'noResponse' });
+  await session.reportEditor.editFindings('R-1', 'Unsent', '');
+  archiveSystem(server, 'S-100');
+
+  await session.sync.syncAfterRunning();
+
+  expect(await readStoredReport(session, 'R-1')).toMatchObject({ findings: 'Unsent' });
+  expect(await readStoredData(session, getSystemResource('S-100'))).toMatchObject({ id: 'S-100' });
+});
+
+it('removes an open report that was deleted on the server', async () => {
+  const { server, session } = await startSyncedServices();
+  server.data.reports = server.data.reports.filter(report => report.id !== 'R-1');
+
+  await session.sync.syncAfterRunning();
+
+  expect(await readStoredReport(session, 'R-1')).toBeUndefined();
+});
+
+it('keeps a closed report that is no longer among the latest three', async () => {
+  const { server, session } = await startSyncedServices();
+  server.data.reports.find(report => report.id === 'R-6').createdAt = '2001-01-01T00:00:00.000Z';
+
+  await session.sync.syncAfterRunning();
+
+  expect(await readStoredReport(session, 'R-6')).toMatchObject({ status: 'closed' });
+});
+
+it('stops showing an alarm as active once it has ended', async () => {
+  const { server, session } = await startSyncedServices();
+  const readAlarms = async () =>
+    (await readStoredData(session, getAlarmListResource('S-103'))).items;
+  expect(await readAlarms()).toHaveLength(1);
+  server.data.alarms.find(alarm => alarm.id === 'A-S-103-ph').endedAt = new Date().toISOString();
+
+  await session.sync.syncAfterRunning();
+
+  expect(await readAlarms()).toEqual([]);
+});
+
+it.each([
+  [14, 0],
+  [16, 1],
+])('%i minutes after a sync, starts %i more', async (elapsedMinutes, expectedCount) => {
+  const { phone, session } = await startSyncedServices();
+  const initialCount = countSyncRequests(phone);
+  jest.spyOn(session.clock, 'getTime').mockReturnValue(Date.now() + elapsedMinutes * 60_000);
+
+  await session.sync.syncIfDue();
+
+  expect(countSyncRequests(phone) - initialCount).toBe(expectedCount);
+});
