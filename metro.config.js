@@ -36,6 +36,13 @@ module.exports = mergeConfig(defaultConfig, {
       ...BLOCKED_DIRECTORIES.map(createDirectoryPattern),
     ],
   },
+  serializer: {
+    // Expo replaces the global `fetch` with one that requires this ReadableStream polyfill.
+    getPolyfills: options => [
+      ...defaultConfig.serializer.getPolyfills(options),
+      require.resolve('expo/virtual/streams.js'),
+    ],
+  },
   transformer: {
     // Gradle and Xcode both bundle through this hook, which receives the build mode.
     getTransformOptions(entryFiles, options, getDependencies) {

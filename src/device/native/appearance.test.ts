@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 import { createAppearance } from './appearance';
 
 beforeEach(() => {
@@ -21,6 +21,15 @@ it('clears the native override with "unspecified"', () => {
   createAppearance().setOverride(null);
 
   expect(Appearance.setColorScheme).toHaveBeenLastCalledWith('unspecified');
+});
+
+it('applies the override again when the app becomes active', () => {
+  createAppearance().setOverride('light');
+  Appearance.setColorScheme.mockClear();
+
+  AppState.addEventListener.mock.lastCall[1]('active');
+
+  expect(Appearance.setColorScheme).toHaveBeenCalledWith('light');
 });
 
 it('is light when the phone reports no scheme', () => {

@@ -1,4 +1,4 @@
-import { Appearance as SystemAppearance } from 'react-native';
+import { Appearance as SystemAppearance, AppState } from 'react-native';
 import type { Appearance, ColorScheme } from '../appearance';
 
 export function createAppearance(): Appearance {
@@ -7,6 +7,11 @@ export function createAppearance(): Appearance {
 
   const notifyListeners = () => listeners.forEach(listener => listener());
   SystemAppearance.addChangeListener(notifyListeners);
+
+  // iOS applies an override only to existing windows, and a background launch has none.
+  AppState.addEventListener('change', state => {
+    if (state === 'active' && override) SystemAppearance.setColorScheme(override);
+  });
 
   return {
     getColorScheme: () =>
