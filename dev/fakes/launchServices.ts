@@ -28,11 +28,7 @@ export function launchServices(phone: Phone, options: LaunchOptions) {
     createPushService,
   });
 
-  // The timers of a killed process stop. Its device is already cut off, so nothing else happens.
-  launch.signal.addEventListener('abort', () => {
-    const session = services.sessionManager.getSession();
-    void session?.closeSession('expired');
-    session?.queries.client.clear();
-  });
+  // The timers of a killed process stop too.
+  launch.signal.addEventListener('abort', () => services.sessionManager.getSession()?.abortWork());
   return services;
 }
