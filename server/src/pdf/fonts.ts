@@ -5,6 +5,10 @@ import { openSync, type Font } from 'fontkit';
 const RIGHT_TO_LEFT_PATTERN = /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Nko}]/u;
 const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
+const EXCESS_SPACE_PATTERN = /([ \t]{40})[ \t]+/g;
+/** 100 characters without a space between words. pdfmake's time is quadratic in a word's length. */
+const LONG_WORD_PATTERN = /(?:(?![\p{L}\p{N}.,;:] [\p{L}\p{N}]).){100}/gu;
+const ZERO_WIDTH_SPACE = '\u200b';
 
 export const CODE_POINT_STYLE = 'codePoint';
 
@@ -12,6 +16,15 @@ interface TextRun {
   text: string;
   font?: string;
   style?: typeof CODE_POINT_STYLE;
+}
+
+function normalizeText(text: string): string {
+  return text
+    .normalize()
+    .replace(LINE_BREAK_PATTERN, '\n')
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(EXCESS_SPACE_PATTERN, '$1')
+    .replace(LONG_WORD_PATTERN, `$&${ZERO_WIDTH_SPACE}`);
 }
 
 function loadFontFamily(name: string, normalPath: string, boldPath: string) {
@@ -49,10 +62,7 @@ export function loadFonts() {
 
   function splitIntoRuns(text: string): TextRun[] {
     const runs: TextRun[] = [];
-    for (const character of text
-      .normalize()
-      .replace(LINE_BREAK_PATTERN, '\n')
-      .replace(INVISIBLE_PATTERN, '')) {
+    for (const character of normalizeText(text)) {
       const run = createRun(character);
       const previousRun = runs.at(-1);
       if (previousRun && previousRun.font === run.font) previousRun.text += run.text;

@@ -68,7 +68,13 @@ export function createPdfRenderer(): PdfRenderer {
     const { documentType, organization, title } = document;
     const content: Content[] = [
       { text: organization.name, fontSize: 12, bold: true, color: COLORS.primary },
-      { text: title, fontSize: 21, bold: true, lineHeight: 1, margin: [0, 2, 0, 14] },
+      {
+        text: title,
+        fontSize: title.length > 80 ? 15 : 21,
+        bold: true,
+        lineHeight: 1,
+        margin: [0, 2, 0, 14],
+      },
       ...document.content,
     ];
     if (assignFonts(content)) content.push(createNote(CODE_POINT_NOTE));

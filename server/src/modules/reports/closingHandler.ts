@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Tenant } from '../../database/tenant.js';
 import { hasRequestBody } from '../../http/optionalBody.js';
 import { createRouter } from '../../http/router.js';
@@ -19,6 +20,9 @@ export function createReportClosingRouter(
   imageProcessor: ImageProcessor,
   renderPdf: PdfRenderer,
 ) {
+  // A PDF is built in memory, with several copies of its images.
+  const limitGeneration = pLimit(1);
+
   async function generatePdf(tenant: Tenant, report: Report): Promise<Uint8Array> {
     const { organization, system } = await tenant.runTransaction(async transaction => ({
       organization: await getOrganization(transaction),
@@ -37,7 +41,7 @@ export function createReportClosingRouter(
     const closedReport = await stageFiles(storage, async staging => {
       const pdfFile = hasRequestBody(incoming)
         ? (await receivePdfUpload(incoming, storage, staging)).file
-        : await staging.writeFile([await generatePdf(tenant, report)]);
+        : await staging.writeFile([await limitGeneration(generatePdf, tenant, report)]);
       return tenant.runTransaction(async transaction => {
         const result = await closeReport(transaction, report, pdfFile);
         staging.retainFiles();

@@ -14,6 +14,8 @@ import type { ReportPhoto } from '../../photos/schemas.js';
 const MAX_TOTAL_IMAGE_BYTES = 13_000_000;
 const MAX_SIDE_PIXELS = 1280;
 const SIDE_REDUCTION_FACTOR = 0.75;
+/** In points; two rows of portrait photos fit on a page. */
+const MAX_PRINTED_HEIGHT = 285;
 const GRID = { columnCount: 2, totalWidth: CONTENT_WIDTH, rowGap: 12 };
 
 export type PrintedPhoto = ReportPhoto & { jpeg: Buffer };
@@ -41,7 +43,7 @@ export function createPhotoSection(photos: PrintedPhoto[], timeZone: string): Co
   const cells = photos.map(({ jpeg, caption, takenAt }, index): Content => [
     {
       image: `data:image/jpeg;base64,${jpeg.toString('base64')}`,
-      fit: [width, width],
+      fit: [width, MAX_PRINTED_HEIGHT],
       marginBottom: 4,
     },
     createCaption(`Photo ${index + 1} · ${formatDateTime(takenAt, timeZone)}`),

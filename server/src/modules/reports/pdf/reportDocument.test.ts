@@ -75,7 +75,7 @@ it.each([
   ['markup and PDF syntax', '<b>x</b> ) Tj \\ {image: "a"}', '<b>x</b> ) Tj \\ {image: "a"}'],
   ['a character without a glyph', 'Label 水', 'Label [U+6C34]'],
   ['a note on characters without a glyph', '水', 'printed as highlighted Unicode numbers'],
-  ['a word that is longer than a line', `${'x'.repeat(500)} END`, 'x END'],
+  ['a word of 19,950 characters', `${'x'.repeat(19_950)} END`, 'x END'],
 ])('prints %s', async (_, findings, expectedText) => {
   const fixture = await createReportFixture(server);
   await fixture.technicianClient.patch(fixture.reportPath, { findings });
