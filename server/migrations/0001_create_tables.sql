@@ -205,7 +205,6 @@ CREATE TABLE "reports" (
 	"checklist" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"measurements" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"alarm_id" text,
-	"version" integer DEFAULT 1 NOT NULL,
 	"created_by" text NOT NULL,
 	"created_by_user_id" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,

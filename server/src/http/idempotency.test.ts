@@ -49,7 +49,7 @@ it('does not overwrite a later edit with a replayed one', async () => {
 
   const { body } = await technicianClient.patch(reportPath, { findings: 'First' }, KEY_HEADERS);
 
-  expect(body).toMatchObject({ findings: 'Second', version: 3 });
+  expect(body).toMatchObject({ findings: 'Second' });
 });
 
 it('answers concurrent submissions with the same key alike', async () => {
@@ -60,9 +60,7 @@ it('answers concurrent submissions with the same key alike', async () => {
     [1, 2, 3].map(() => technicianClient.post(`${reportPath}/submit`, {}, KEY_HEADERS)),
   );
 
-  expect(responses).toMatchObject(
-    Array(3).fill({ status: 200, body: { status: 'submitted', version: 3 } }),
-  );
+  expect(responses).toMatchObject(Array(3).fill({ status: 200, body: { status: 'submitted' } }));
 });
 
 it.each([KEY_HEADERS, {}])(

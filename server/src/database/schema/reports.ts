@@ -32,7 +32,6 @@ export const reports = pgTable(
     /** Contains copies of the points' names and limits, which may change after submission. */
     measurements: jsonb().$type<Measurement[]>().notNull().default([]),
     alarmId: text(),
-    version: integer().notNull().default(1),
     createdBy: text().notNull(),
     createdByUserId: text(),
     createdAt: createTimestampColumn().notNull().defaultNow(),
@@ -83,7 +82,7 @@ export const photos = pgTable(
     caption: text(),
     takenAt: createTimestampColumn().notNull(),
     createdBy: text().notNull(),
-    /** The report's `version` before the upload, which gives the order of uploads. */
+    /** The order of upload within the report. */
     sortIndex: integer().notNull(),
     /** A removed photo's row is kept so that a replayed upload cannot add it again. */
     removedAt: createTimestampColumn(),

@@ -71,7 +71,6 @@ it('pairs a reference with the sensor value at its time', async () => {
   const { body } = await putReference();
 
   expect(body).toMatchObject({
-    version: 2,
     measurements: [{ pointId: 'ph', reference: { ...REFERENCE, sensorValue: 7.3 } }],
   });
 });
@@ -93,7 +92,7 @@ it('removes one reference and keeps the others', async () => {
 
   const { body } = await technicianClient.delete(`${reportPath}/measurements/ph`);
 
-  expect(body).toMatchObject({ version: 4, measurements: [{ pointId: 'outlet' }] });
+  expect(body).toMatchObject({ measurements: [{ pointId: 'outlet' }] });
 });
 
 it('submits an archived point only when it has a reference', async () => {

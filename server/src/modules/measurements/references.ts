@@ -2,7 +2,7 @@ import type { TenantTransaction } from '../../database/tenant.js';
 import { createNotFoundError } from '../../http/errors.js';
 import type { SessionUser } from '../../http/router.js';
 import { lockOpenReport } from '../reports/access.js';
-import { isUnchanged, saveReportVersion } from '../reports/changes.js';
+import { isUnchanged, saveReportChanges } from '../reports/changes.js';
 import type { ReferenceInput } from './schemas.js';
 import { buildMeasurements, resolveReference } from './sensorValues.js';
 
@@ -27,5 +27,5 @@ export async function setReference(
     throw createNotFoundError('point', pointId);
   const changes = { measurements: measurements.filter(item => item.reference !== null) };
   if (!isUnchanged(report, changes))
-    await saveReportVersion(transaction, report, { changes, user });
+    await saveReportChanges(transaction, report, { changes, user });
 }

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createApiClient } from '../../testing/apiClient.js';
+import { createEventReader } from '../../testing/eventReader.js';
 import { createJpeg, listStoredFiles, padFile } from '../../testing/fileFactory.js';
 import { createTestOrganization } from '../../testing/organizationFactory.js';
 import { createReportFixture, uploadPhoto } from '../../testing/recordFactory.js';
@@ -34,7 +35,6 @@ it('lists photos with the same file name and content separately, in upload order
 
   expect((await technicianClient.get(reportPath)).body).toMatchObject({
     photos: [{ id: 'C' }, { id: 'A' }, { id: 'B' }],
-    version: 4,
   });
 });
 
@@ -69,10 +69,21 @@ it('removes a photo from the report and from downloads', async () => {
 
   await technicianClient.delete(`${reportPath}/photos/P-1`);
 
-  expect((await technicianClient.get(reportPath)).body).toMatchObject({ photos: [], version: 3 });
+  expect((await technicianClient.get(reportPath)).body).toMatchObject({ photos: [] });
   expect((await technicianClient.get(`${reportPath}/photos/P-1/file`)).body.code).toBe(
     'photo_not_found',
   );
+});
+
+it('appends report_changed for an upload and for a removal', async () => {
+  const { technicianClient, viewerClient, reportPath } = await createReportFixture(server);
+  const readEvents = await createEventReader(viewerClient);
+
+  await uploadPhoto(technicianClient, reportPath, { id: 'P-1' });
+  await technicianClient.delete(`${reportPath}/photos/P-1`);
+
+  const expectedEvent = { type: 'report_changed', title: 'Main pool: service report updated' };
+  expect(await readEvents()).toMatchObject([expectedEvent, expectedEvent]);
 });
 
 it('returns 404 for the removal of an unknown photo', async () => {

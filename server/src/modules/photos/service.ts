@@ -1,10 +1,11 @@
+import { eq } from 'drizzle-orm';
 import { photos } from '../../database/schema/reports.js';
 import type { TenantTransaction } from '../../database/tenant.js';
 import { ApiError } from '../../http/errors.js';
 import type { SessionUser } from '../../http/router.js';
 import type { StoredFile } from '../../storage/staging.js';
 import { assertReportStatus, lockReport } from '../reports/access.js';
-import { saveReportVersion } from '../reports/changes.js';
+import { saveReportChanges } from '../reports/changes.js';
 import { countPhotos, matchPhoto, requirePhotoRow, type PhotoKey } from './queries.js';
 import type { PhotoFields } from './schemas.js';
 
@@ -34,9 +35,9 @@ export async function addPhoto(
     caption: photo.caption || null,
     takenAt: new Date(photo.takenAt),
     createdBy: user.displayName,
-    sortIndex: report.version,
+    sortIndex: await transaction.$count(photos, eq(photos.reportId, report.id)),
   });
-  await saveReportVersion(transaction, report, { user });
+  await saveReportChanges(transaction, report, { user });
   return true;
 }
 
@@ -51,5 +52,5 @@ export async function removePhoto(
   if (removedAt !== null) return;
   assertReportStatus(report, 'open');
   await transaction.update(photos).set({ removedAt: new Date() }).where(matchPhoto(key));
-  await saveReportVersion(transaction, report, { user });
+  await saveReportChanges(transaction, report, { user });
 }

@@ -22,10 +22,6 @@ async function createFixtureWithPhoto() {
 describe.each([
   ['editing', (client, path) => client.patch(path, { findings: 'Dry' })],
   ['submitting', (client, path) => client.post(`${path}/submit`)],
-  [
-    'deleting',
-    (client, path) => client.delete(`${path}/photos/P-1`).then(() => client.delete(path)),
-  ],
   ['adding a photo', (client, path) => uploadPhoto(client, path)],
   ['removing a photo', (client, path) => client.delete(`${path}/photos/P-1`)],
   ['setting a reference', (client, path) => client.put(`${path}/measurements/ph`, REFERENCE)],
@@ -66,6 +62,20 @@ describe.each([
 
     expect((await sendWrite(technicianClient, reportPath)).status).toBeLessThan(300);
   });
+});
+
+it('returns 403 when a viewer starts or deletes a report', async () => {
+  const { viewerClient, system, reportPath } = await createReportFixture(server);
+
+  const responses = [
+    await viewerClient.post('/reports', buildReportInput(system.id)),
+    await viewerClient.delete(reportPath),
+  ];
+
+  expect(responses.map(response => response.body.code)).toEqual([
+    'role_forbidden',
+    'role_forbidden',
+  ]);
 });
 
 it('lets the platform close a report that arrived after its system was archived, without notifying', async () => {

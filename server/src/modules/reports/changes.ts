@@ -47,8 +47,8 @@ export function isUnchanged(report: ReportRow, changes: ReportChanges): boolean 
   return isDeepStrictEqual({ ...report, ...changes }, { ...report });
 }
 
-/** Updates a locked report, increments its version and appends the event. */
-export async function saveReportVersion(
+/** Updates a locked report and its `updatedAt`, and appends the event. */
+export async function saveReportChanges(
   transaction: TenantTransaction,
   report: ReportRow,
   { changes, user, eventType = 'report_changed' }: ReportUpdate,
@@ -59,7 +59,6 @@ export async function saveReportVersion(
     .update(reports)
     .set({
       ...changes,
-      version: report.version + 1,
       updatedAt: now,
       firstEditedAt: report.firstEditedAt ?? (isTechnicianEdit ? now : null),
     })

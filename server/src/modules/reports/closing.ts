@@ -4,7 +4,7 @@ import type { StoredFile } from '../../storage/staging.js';
 import { appendDocumentEvent, upsertDocument } from '../documents/service.js';
 import { fillMissingSensorValues } from '../measurements/sensorValues.js';
 import { assertReportStatus, lockReport } from './access.js';
-import { saveReportVersion } from './changes.js';
+import { saveReportChanges } from './changes.js';
 import { getReport } from './queries.js';
 import type { Report } from './schemas.js';
 
@@ -41,7 +41,7 @@ export async function closeReport(
     category: 'report',
     title: report.title,
   });
-  await saveReportVersion(transaction, report, {
+  await saveReportChanges(transaction, report, {
     changes: { status: 'closed', pdfDocumentId: document.id, measurements },
     user: null,
     eventType: 'report_closed',

@@ -28,7 +28,6 @@ describe('POST /reports', () => {
         { label: 'Leaks', done: false },
         { label: 'Calibration', done: false },
       ],
-      version: 1,
       createdBy: 'Test technician',
       createdByUserId: technicianClient.userId,
       firstEditedAt: null,
@@ -129,7 +128,6 @@ describe('PUT /platform/reports/{id}', () => {
 
     expect(body).toMatchObject({
       id: 'R-1',
-      version: 1,
       createdBy: 'Service desk',
       createdByUserId: null,
     });
@@ -158,7 +156,6 @@ describe('PUT /platform/reports/{id}', () => {
         { label: 'Leaks', done: true },
       ],
       photos: [{ id: 'P-1' }],
-      version: 4,
     });
   });
 

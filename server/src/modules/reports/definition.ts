@@ -6,7 +6,7 @@ import { listAlarmsByIds } from '../alarms/queries.js';
 import { requireSystemIncludingArchived } from '../documents/systemLookup.js';
 import { requireSystem } from '../systems/access.js';
 import { assertReportStatus, lockReport } from './access.js';
-import { appendReportEvent, isUnchanged, saveReportVersion } from './changes.js';
+import { appendReportEvent, isUnchanged, saveReportChanges } from './changes.js';
 import type { NewReport, PlatformReportInput, Report } from './schemas.js';
 
 type ReportValues = Omit<typeof reports.$inferInsert, 'orgId'>;
@@ -96,5 +96,5 @@ export async function putReport(
   const changes = { ...definition, checklist: buildChecklist(input.checklist, report.checklist) };
   if (isUnchanged(report, changes)) return;
   assertReportStatus(report, 'open');
-  await saveReportVersion(transaction, report, { changes, user: null });
+  await saveReportChanges(transaction, report, { changes, user: null });
 }

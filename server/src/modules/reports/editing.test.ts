@@ -13,7 +13,7 @@ describe('PATCH /reports/{id}', () => {
 
     const { body } = await technicianClient.patch(reportPath, { findings });
 
-    expect(body).toMatchObject({ findings, version: 2, firstEditedAt: body.updatedAt });
+    expect(body).toMatchObject({ findings, firstEditedAt: body.updatedAt });
   });
 
   it.each([
@@ -27,13 +27,10 @@ describe('PATCH /reports/{id}', () => {
   });
 
   it.each([
-    [
-      { findings: 'Phone', previousFindings: 'Office' },
-      { findings: 'Phone', version: 3 },
-    ],
+    [{ findings: 'Phone', previousFindings: 'Office' }, { findings: 'Phone' }],
     [
       { findings: 'Office', previousFindings: '' },
-      { findings: 'Office', version: 2, firstEditedAt: null },
+      { findings: 'Office', firstEditedAt: null },
     ],
     [{ findings: 'Phone', previousFindings: '' }, { code: 'findings_conflict' }],
   ])('answers %j after the platform wrote "Office" with %j', async (patch, expectedBody) => {
@@ -65,7 +62,6 @@ describe('PATCH /reports/{id}', () => {
 
     expect((await technicianClient.get(reportPath)).body).toMatchObject({
       checklist: doneItems,
-      version: 3,
     });
   });
 
@@ -141,6 +137,13 @@ describe('DELETE /reports/{id}', () => {
       status: 409,
       body: { code: 'report_not_empty' },
     });
+  });
+
+  it('returns 409 for a submitted report', async () => {
+    const { technicianClient, reportPath } = await createReportFixture(server);
+    await submitWithFindings(technicianClient, reportPath);
+
+    expect((await technicianClient.delete(reportPath)).body.code).toBe('report_not_open');
   });
 
   it('never deletes a report together with an acknowledged concurrent edit', async () => {

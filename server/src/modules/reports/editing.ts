@@ -3,7 +3,7 @@ import { ApiError } from '../../http/errors.js';
 import type { SessionUser } from '../../http/router.js';
 import { countPhotos } from '../photos/queries.js';
 import { assertReportStatus, lockOpenReport, lockReport, type ReportRow } from './access.js';
-import { isUnchanged, saveReportVersion } from './changes.js';
+import { isUnchanged, saveReportChanges } from './changes.js';
 import type { ReportPatch } from './schemas.js';
 
 function patchFindings(
@@ -51,7 +51,7 @@ export async function patchReport(
     checklist: patchChecklist(report, patch),
   };
   if (!isUnchanged(report, changes))
-    await saveReportVersion(transaction, report, { changes, user });
+    await saveReportChanges(transaction, report, { changes, user });
 }
 
 export async function hasFindingsOrPhoto(
@@ -87,5 +87,5 @@ export async function deleteReport(
       `report "${reportId}" has findings, photos, measurements or done checklist items`,
     );
   }
-  await saveReportVersion(transaction, report, { changes: { status: 'deleted' }, user });
+  await saveReportChanges(transaction, report, { changes: { status: 'deleted' }, user });
 }

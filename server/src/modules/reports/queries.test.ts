@@ -77,9 +77,7 @@ it('keeps apart two organisations that use the same report id', async () => {
 
   await uploadPhoto(otherFixture.technicianClient, reportPath);
 
-  expect((await technicianClient.get('/reports')).body.items).toMatchObject([
-    { photos: [], version: 1 },
-  ]);
+  expect((await technicianClient.get('/reports')).body.items).toMatchObject([{ photos: [] }]);
 });
 
 it('returns 422 for a cursor that it did not issue', async () => {

@@ -57,7 +57,6 @@ async function loadReportConverter(
     photos: photosByReportId.get(row.id) ?? [],
     measurements: row.measurements,
     alarm: row.alarmId === null ? null : (alarmsById.get(row.alarmId) ?? null),
-    version: row.version,
     createdBy: row.createdBy,
     createdByUserId: row.createdByUserId,
     createdAt: row.createdAt.toISOString(),

@@ -46,7 +46,6 @@ export const reportSchema = z
       .array(measurementSchema)
       .describe('While open, the points with a reference value; once submitted, every point'),
     alarm: z.union([alarmSchema, z.null()]).describe('The alarm that the report was started from'),
-    version: z.int().describe('Increases with every change to the report'),
     createdBy: z.string().describe('A display name'),
     createdByUserId: idSchema.nullable().describe('Null when the platform created the report'),
     createdAt: timestampSchema,

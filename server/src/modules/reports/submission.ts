@@ -3,7 +3,7 @@ import { ApiError } from '../../http/errors.js';
 import type { SessionUser } from '../../http/router.js';
 import { captureMeasurements, type VisitTimes } from '../measurements/sensorValues.js';
 import { lockOpenReport } from './access.js';
-import { saveReportVersion } from './changes.js';
+import { saveReportChanges } from './changes.js';
 import { hasFindingsOrPhoto } from './editing.js';
 import type { VisitTimesInput } from './schemas.js';
 
@@ -43,7 +43,7 @@ export async function submitReport(
   }
   const now = new Date();
   const visitTimes = resolveVisitTimes(input, report.firstEditedAt, now);
-  await saveReportVersion(transaction, report, {
+  await saveReportChanges(transaction, report, {
     changes: {
       ...visitTimes,
       status: 'submitted',
