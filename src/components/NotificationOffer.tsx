@@ -8,7 +8,7 @@ import { Card } from './Card';
 import { ListRow } from './ListRow';
 import { useSnackbar } from './Snackbar';
 
-/** Offers notifications until the user has answered once. It has its own top margin. */
+/** Offers notifications until the user has answered once. */
 export function NotificationOffer() {
   const services = useServices();
   const showSnackbar = useSnackbar();
@@ -52,7 +52,7 @@ export function NotificationOffer() {
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: SPACING.md, paddingTop: 0 },
+  card: { paddingTop: 0 },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
   button: { flex: 1 },
 });

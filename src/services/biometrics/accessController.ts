@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { SensorType } from '../../device/biometrics';
+import type { SensorState, SensorType } from '../../device/biometrics';
 import { createSingleFlight } from '../../utils/singleFlight';
 import type { Services } from '../services';
 import type { SignInFailure } from '../session/signIn';
@@ -31,8 +31,7 @@ export function createAccessController(services: Services) {
     offeredSensorType: null,
   }));
 
-  async function offerBiometricLock() {
-    const sensor = await checkSensor(services);
+  function offerBiometricLock(sensor: SensorState) {
     const { hasSeenBiometricOffer, biometricLock } = preferences.getState();
     if (hasSeenBiometricOffer || biometricLock === 'on' || sensor.status !== 'available') return;
     preferences.setState({ hasSeenBiometricOffer: true });
@@ -46,11 +45,12 @@ export function createAccessController(services: Services) {
       store.setState({ isSigningIn: false, signInFailure: result === 'cancelled' ? null : result });
       return;
     }
+    const sensor = await checkSensor(services);
     if (preferences.getState().biometricLock === 'revoked') {
       preferences.setState({ biometricLock: 'off' });
     }
     store.setState({ lockStatus: 'unlocked', isSigningIn: false });
-    await offerBiometricLock();
+    offerBiometricLock(sensor);
   });
 
   async function findUnlockingSensor(): Promise<SensorType | null> {

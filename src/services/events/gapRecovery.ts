@@ -27,7 +27,7 @@ export function createGapRecovery(context: SessionContext, sync: SyncScheduler) 
 
   const recoverIfNeeded = createCoalescedTask(async () => {
     if (!(await database.runTransaction(hasGapSetting.read))) return;
-    if (!(await sync.syncNow())) return waitForDelay(RETRY_DELAY_MS, signal);
+    if (!(await sync.syncAfterRunning())) return waitForDelay(RETRY_DELAY_MS, signal);
     const alarmCount = await database.runTransaction(countActiveAlarms);
     if (alarmCount > 0) {
       await displayAlarmNotice(context, {

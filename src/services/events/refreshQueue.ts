@@ -45,7 +45,7 @@ export function createRefreshQueue(
     if (batch.size === 0) return 0;
     const needsSync = batch.size > MAX_BATCH_SIZE;
     if (!needsSync) await options.refreshSubjects([...batch.keys()]);
-    else if (!(await sync.syncNow())) return DELAY_AFTER_SYNC_MS;
+    else if (!(await sync.syncAfterRunning())) return DELAY_AFTER_SYNC_MS;
 
     await database.runTransaction(async transaction => {
       const entries = [...(await readEntries(transaction))];

@@ -1,0 +1,125 @@
+import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../../dev/testing/renderApp';
+import { App } from '../App';
+
+const findHome = () => screen.findByRole('tab', { name: 'Settings' });
+const queryHome = () => screen.queryByText('Settings', { includeHiddenElements: true });
+const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
+
+/** `preparePhone` runs before the launch that has the lock on. */
+async function launchLockedApp(preparePhone) {
+  const app = await renderApp();
+  await findHome();
+  await app.services.preferences.setState({ biometricLock: 'on' });
+  const launch = await app.relaunch(() => preparePhone(app.phone));
+  return { ...app, ...launch };
+}
+
+describe('the biometric lock', () => {
+  it('renders nothing of the session until the check passes', async () => {
+    const { phone } = await launchLockedApp(phone => phone.prompts.finger.setResponder(null));
+    await waitFor(() => expect(phone.prompts.finger.requests).toHaveLength(1));
+    expect(queryHome()).toBeNull();
+
+    phone.prompts.finger.respond('match');
+
+    expect(await findHome()).toBeOnTheScreen();
+  });
+
+  it('locks a new activity of a running process again', async () => {
+    const { phone, services } = await launchLockedApp(() => {});
+    await findHome();
+    screen.unmount();
+    phone.prompts.finger.respond('cancel');
+
+    render(<App services={services} />);
+
+    expect(await screen.findByText('Doseline is locked')).toBeOnTheScreen();
+  });
+
+  it("offers another attempt, under the sensor's name, after a cancelled prompt", async () => {
+    await launchLockedApp(phone => {
+      phone.setState({ sensorState: { status: 'available', type: 'faceId' } });
+      phone.prompts.finger.respond('cancel');
+    });
+
+    await pressButton('Unlock with Face ID');
+
+    expect(await findHome()).toBeOnTheScreen();
+  });
+
+  it('allows another attempt after three failures with no connection', async () => {
+    await launchLockedApp(phone => {
+      phone.setState({ networkMode: 'offline' });
+      phone.prompts.finger.respond('mismatch', 'mismatch', 'mismatch');
+    });
+    await screen.findByText('No connection – try again');
+
+    await pressButton('Try fingerprint again');
+
+    expect(await findHome()).toBeOnTheScreen();
+  });
+
+  it('stays locked when the sensor is unavailable and the hosted page is cancelled', async () => {
+    const { services } = await launchLockedApp(phone => {
+      phone.setState({ sensorState: { status: 'unavailable' } });
+      phone.prompts.browser.respond(null);
+    });
+
+    await screen.findByText(/^The sensor is not available/);
+
+    expect(queryHome()).toBeNull();
+    expect(services.preferences.getState().biometricLock).toBe('on');
+  });
+
+  it('requires the password after fingerprints were removed, even once a new one is enrolled', async () => {
+    const { phone, relaunch } = await launchLockedApp(phone => {
+      phone.setState({ sensorState: { status: 'notEnrolled' } });
+      phone.prompts.browser.respond(null, null);
+    });
+    await screen.findByText(/were removed/);
+
+    const { services } = await relaunch(() =>
+      phone.setState({ sensorState: { status: 'available', type: 'fingerprint' } }),
+    );
+
+    await screen.findByText(/were removed/);
+    expect(phone.prompts.finger.requests).toEqual([]);
+    await pressButton('Sign in');
+    await findHome();
+    expect(services.preferences.getState().biometricLock).toBe('off');
+  });
+});
+
+describe('a pressed notification', () => {
+  it('opens its system after a cold start and the biometric check', async () => {
+    await launchLockedApp(phone =>
+      phone.setState({ pendingPress: { channel: 'alarms', systemId: 'S-100' } }),
+    );
+
+    expect(await screen.findByText('DS-2024-0117')).toBeOnTheScreen();
+  });
+
+  it('returns from another screen to Monitoring for a summary', async () => {
+    const { phone } = await renderApp({
+      phoneState: { pendingPress: { channel: 'alarms', systemId: 'S-100' } },
+    });
+    await screen.findByText('DS-2024-0117');
+
+    phone.setState({ pendingPress: { channel: 'alarms' } });
+
+    expect(
+      await screen.findByRole('tab', { name: 'Monitoring', selected: true }),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('shows Sign-in with an explanation when the session expires', async () => {
+  const { server, services } = await renderApp();
+  await findHome();
+  server.revokeSessions();
+
+  await services.runBackgroundTask();
+
+  expect(await screen.findByText(/^Your session has ended/)).toBeOnTheScreen();
+});

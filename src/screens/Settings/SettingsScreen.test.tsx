@@ -1,0 +1,93 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { queuePhoto } from '../../../dev/testing/storedData';
+
+const BLOCKED_MESSAGE = 'Blocked in your device settings';
+
+const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+
+async function openSettings(phoneState = {}) {
+  const app = await renderApp({ phoneState });
+  await pressControl('tab', 'Settings');
+  return app;
+}
+
+it('shows the account with its organisation and role', async () => {
+  await openSettings();
+
+  for (const text of [
+    'Alex Morgan',
+    'technician@example.com',
+    'Clearwater Services',
+    'Technician',
+  ]) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('leaves fingerprint sign-in off when the confirming check fails', async () => {
+  const { phone } = await openSettings();
+  phone.prompts.finger.respond('mismatch', 'mismatch', 'mismatch');
+
+  await pressControl('switch', /Fingerprint/);
+
+  await screen.findByText(/not recognised/);
+  expect(screen.getByRole('switch', { name: /Fingerprint/ })).not.toBeChecked();
+});
+
+it('turns fingerprint sign-in off when the fingerprints are removed while the app runs', async () => {
+  const { phone } = await openSettings();
+  await pressControl('switch', /Fingerprint/);
+  await screen.findByRole('switch', { name: /Fingerprint/, checked: true });
+  await pressControl('tab', 'Systems');
+  phone.setState({ sensorState: { status: 'notEnrolled' } });
+
+  await pressControl('tab', 'Settings');
+
+  expect(
+    await screen.findByRole('switch', { name: /Fingerprint/, disabled: true }),
+  ).not.toBeChecked();
+});
+
+it('leaves notifications off and links to the device settings after a refusal', async () => {
+  const { phone } = await openSettings();
+  phone.prompts.permission.respond('blocked');
+
+  await pressControl('switch', /Notifications/);
+  await screen.findByText(BLOCKED_MESSAGE);
+  await pressControl('button', 'Open');
+
+  expect(screen.getByRole('switch', { name: /Notifications/ })).not.toBeChecked();
+  expect(phone.prompts.settings.requests).toEqual(['permissions']);
+});
+
+it('warns when the permission was withdrawn while notifications are on', async () => {
+  const { services } = await openSettings();
+
+  services.preferences.setState({ areNotificationsEnabled: true });
+
+  expect(await screen.findByText(BLOCKED_MESSAGE)).toBeOnTheScreen();
+});
+
+it.each([
+  ['android', /even with Doseline closed/, 1],
+  ['ios', /iOS decides when to check/, 0],
+])('says what delivery to expect on %s', async (platform, hint, batteryLinkCount) => {
+  await openSettings({ platform });
+
+  await pressControl('switch', /Notifications/);
+
+  expect(await screen.findByText(hint)).toBeOnTheScreen();
+  expect(screen.queryAllByText('Battery use')).toHaveLength(batteryLinkCount);
+});
+
+it('counts the unsent work before signing out', async () => {
+  const { phone, session } = await openSettings();
+  await session.sync.syncNow();
+  phone.setState({ networkMode: 'offline' });
+  await queuePhoto(phone, session, 'R-1', 'pump');
+
+  await pressControl('button', /Sign out/);
+
+  expect(await screen.findByText('1 photo has not been sent and will be lost.')).toBeOnTheScreen();
+});

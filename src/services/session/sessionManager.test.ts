@@ -1,0 +1,214 @@
+import { DEMO_LOGINS } from '../../../dev/demo/logins';
+import {
+  ALARM_EVENT_FIELDS,
+  startNotifiedServices,
+  waitForLongPoll,
+} from '../../../dev/testing/eventFeed';
+import { startServices } from '../../../dev/testing/startServices';
+import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
+import {
+  queuePhoto,
+  readOutbox,
+  readStoredData,
+  readStoredReport,
+} from '../../../dev/testing/storedData';
+import { waitUntil } from '../../../dev/testing/waitUntil';
+import { getSystemListResource } from '../resources/systemResources';
+
+const getUploadedPhotos = server => server.data.reports.find(({ id }) => id === 'R-1').photos;
+
+async function signInAs({ phone, services }, login) {
+  phone.setCredentials(login);
+  expect(await services.sessionManager.signIn()).toBe('signedIn');
+  return services.sessionManager.getSession();
+}
+
+/** The first session's upload never gets a response. Later sessions' uploads do. */
+async function startWithTwoQueuedPhotos() {
+  const app = await startSyncedServices();
+  const { phone, session } = app;
+  phone.network.injectFault({ path: '/reports/R-1/photos', fault: 'noResponse', count: 1 });
+  await queuePhoto(phone, session, 'R-1', 'first');
+  await queuePhoto(phone, session, 'R-1', 'second');
+  await waitUntil(() => phone.network.requests.some(({ path }) => path === '/reports/R-1/photos'));
+  return app;
+}
+
+async function expireSession({ server, services, session }) {
+  server.revokeSessions();
+  await session.api.getCurrentUser().catch(() => {});
+  await services.sessionManager.waitForTransition();
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('restoreSession', () => {
+  it('opens the stored data offline with an expired access token', async () => {
+    const { phone, server, relaunch } = await startSyncedServices('offline');
+    const { keychainSecret } = phone.getState();
+    server.expireAccessTokens();
+
+    const { session } = await relaunch();
+
+    expect(await readStoredData(session, getSystemListResource())).toHaveLength(8);
+    expect(phone.getState().keychainSecret).toBe(keychainSecret);
+  });
+
+  it('deletes a keychain entry that has survived a reinstall', async () => {
+    const { phone, relaunch } = await startServices();
+    phone.reinstallApp();
+
+    const { session } = await relaunch();
+
+    expect(session).toBeNull();
+    expect(phone.getState().keychainSecret).toBeNull();
+  });
+
+  it('opens no session when the preferences, which hold the lock, are unreadable', async () => {
+    const { phone, relaunch } = await startServices();
+    jest.spyOn(console, 'warn').mockImplementation();
+    phone.setState(({ storedItems }) => ({ storedItems: { ...storedItems, preferences: '{' } }));
+
+    expect((await relaunch()).session).toBeNull();
+  });
+});
+
+describe('an expired session', () => {
+  it('reports its unsent work, also after a relaunch', async () => {
+    const app = await startWithTwoQueuedPhotos();
+    await expireSession(app);
+
+    const { services } = await app.relaunch();
+
+    expect(services.sessionManager.store.getState()).toEqual({
+      phase: 'signedOut',
+      expiredSession: { unsentCount: 2 },
+    });
+  });
+
+  it('hides its queued photos from another user, and uploads them when their owner returns', async () => {
+    const app = await startWithTwoQueuedPhotos();
+    await expireSession(app);
+
+    const otherSession = await signInAs(app, DEMO_LOGINS.viewer);
+    await otherSession.sync.syncNow();
+    expect(await readOutbox(otherSession)).toEqual([]);
+    expect((await readStoredReport(otherSession, 'R-1')).photos).toEqual([]);
+    await app.services.sessionManager.signOut();
+    expect(getUploadedPhotos(app.server)).toEqual([]);
+    await signInAs(app, DEMO_LOGINS.technician);
+
+    await waitUntil(() => expect(getUploadedPhotos(app.server)).toHaveLength(2));
+  });
+});
+
+describe('signIn with an open session', () => {
+  it('keeps that session when the hosted page is cancelled', async () => {
+    const { phone, services, session } = await startServices();
+    phone.prompts.browser.respond(null);
+
+    expect(await services.sessionManager.signIn()).toBe('cancelled');
+    expect(services.sessionManager.getSession()).toBe(session);
+  });
+
+  it('revokes that session and sends its unsent work through the new one', async () => {
+    const app = await startWithTwoQueuedPhotos();
+    const [previousServerSession] = app.server.data.sessions;
+
+    await signInAs(app, DEMO_LOGINS.technician);
+
+    expect(app.server.data.sessions).not.toContain(previousServerSession);
+    await waitUntil(() => expect(getUploadedPhotos(app.server)).toHaveLength(2));
+  });
+
+  it("registers the same user's notifications for the new session", async () => {
+    const app = await startNotifiedServices();
+
+    await signInAs(app, DEMO_LOGINS.technician);
+
+    await waitUntil(() =>
+      expect(app.server.data.sessions).toMatchObject([
+        { pushRegistration: { categories: ['alarms', 'reports'] } },
+      ]),
+    );
+  });
+
+  it("leaves another user none of the previous user's data, notifications or consents", async () => {
+    const app = await startNotifiedServices();
+    const { preferences } = app.services;
+    preferences.setState({ biometricLock: 'on', hasPhotoLibraryConsent: true, theme: 'dark' });
+    app.server.appendEvent(ALARM_EVENT_FIELDS);
+    await waitForLongPoll(app);
+
+    await signInAs(app, DEMO_LOGINS.secondOrganization);
+
+    expect(app.phone.disk.listFilePaths().join()).not.toContain(app.session.directories.persistent);
+    expect(app.phone.getState()).toMatchObject({
+      notifications: [],
+      foregroundServiceNotice: null,
+    });
+    expect(preferences.getState()).toMatchObject({
+      biometricLock: 'off',
+      areNotificationsEnabled: false,
+      hasPhotoLibraryConsent: false,
+      theme: 'dark',
+    });
+  });
+});
+
+describe('signOut', () => {
+  it('revokes the session, and with it the push registration', async () => {
+    const { server, services } = await startNotifiedServices();
+
+    await services.sessionManager.signOut();
+
+    expect(server.data.sessions).toEqual([]);
+  });
+
+  it.each(['online', 'offline', 'unresponsive'])(
+    'deletes all local data and stops delivery when the network is %s',
+    async networkMode => {
+      const app = await startNotifiedServices();
+      const { phone, server, services, session } = app;
+      await session.api.downloadDocument('S-100-manual', {
+        destinationPath: `${session.directories.cache}/share/Manual.pdf`,
+      });
+      server.appendEvent(ALARM_EVENT_FIELDS);
+      await waitForLongPoll(app);
+      phone.setState({ networkMode });
+
+      await services.sessionManager.signOut();
+
+      expect(phone.disk.listFilePaths()).toEqual([]);
+      expect(phone.getState()).toMatchObject({
+        keychainSecret: null,
+        notifications: [],
+        foregroundServiceNotice: null,
+        isPeriodicTaskScheduled: false,
+      });
+    },
+  );
+
+  it('completes when the keychain entry cannot be deleted', async () => {
+    const { phone, services, relaunch } = await startSyncedServices();
+    jest.spyOn(console, 'warn').mockImplementation();
+    jest
+      .spyOn(services.device.keychain, 'deleteSecret')
+      .mockRejectedValue(new Error('keychain is locked'));
+
+    await services.sessionManager.signOut();
+
+    expect(phone.disk.listFilePaths()).toEqual([]);
+    expect((await relaunch()).session).toBeNull();
+  });
+
+  it('does not report an expiry when the server has already revoked the session', async () => {
+    const { server, services } = await startSyncedServices();
+    server.revokeSessions();
+
+    await services.sessionManager.signOut();
+    await services.sessionManager.waitForTransition();
+
+    expect(services.sessionManager.store.getState().expiredSession).toBeNull();
+  });
+});
