@@ -1,6 +1,17 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
+function createArrayParameter(column: PgColumn, fields: unknown[]): SQL {
+  const values = fields.map(field =>
+    field === undefined || field === null ? null : column.mapToDriverValue(field),
+  );
+  // Without a backslash, JSON elements are also valid in an array literal. The driver's own
+  // encoding, which escapes every element, is several times slower.
+  const json = JSON.stringify(values);
+  const parameter = json.includes('\\') ? values : `{${json.slice(1, -1)}}`;
+  return sql`${sql.param(parameter)}::${sql.raw(column.getSQLType())}[]`;
+}
+
 /**
  * Builds the source of `insert(table).select(...)` with one array parameter for each column.
  * Unlike `values(rows)`, it is cheap to build and cannot exceed the limit of 65,535 parameters.
@@ -10,13 +21,12 @@ export function unnestRows<Table extends PgTable>(
   table: Table,
   rows: Table['$inferInsert'][],
 ): SQL {
-  const arrays = Object.entries<PgColumn>(getTableColumns(table)).map(([key, column]) => {
-    const values = rows.map((row: Record<string, unknown>) => {
-      const value = row[key] ?? null;
-      return value === null ? null : column.mapToDriverValue(value);
-    });
-    return sql`${sql.param(values)}::${sql.raw(column.getSQLType())}[]`;
-  });
+  const arrays = Object.entries<PgColumn>(getTableColumns(table)).map(([key, column]) =>
+    createArrayParameter(
+      column,
+      rows.map((row: Record<string, unknown>) => row[key]),
+    ),
+  );
   return sql`select * from unnest(${sql.join(arrays, sql`, `)})`;
 }
 

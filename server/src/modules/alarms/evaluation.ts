@@ -20,9 +20,10 @@ export interface AlarmState extends LimitViolation {
   endedAt: Date | null;
 }
 
-export interface MonitoredPoint extends Limits {
+export interface MonitoredPoint {
   id: string;
   systemId: string;
+  limits: Limits;
   latestReading: TimedValue | null;
   activeAlarm: AlarmState | null;
 }
@@ -94,7 +95,7 @@ export function evaluateReadings(point: MonitoredPoint, newReadings: TimedValue[
   let activeChange = changes[0];
   let previousReading = point.latestReading;
   for (const reading of newReadings) {
-    const violation = findAlarmViolation(reading.value, point);
+    const violation = findAlarmViolation(reading.value, point.limits);
     if (activeChange) {
       const gapMs = reading.ts.getTime() - (previousReading ?? reading).ts.getTime();
       Object.assign(activeChange, applyReading(activeChange.alarm, reading, violation, gapMs));
@@ -113,10 +114,11 @@ export function evaluateReadings(point: MonitoredPoint, newReadings: TimedValue[
 export function evaluateLimits(point: MonitoredPoint, now: Date): AlarmChange[] {
   const { activeAlarm, latestReading } = point;
   if (!latestReading) return [];
-  const violation = findAlarmViolation(latestReading.value, point);
+  const violation = findAlarmViolation(latestReading.value, point.limits);
   if (!violation) {
     if (!activeAlarm) return [];
-    const limitValue = activeAlarm.direction === 'above' ? point.alarmHigh : point.alarmLow;
+    const limitValue =
+      activeAlarm.direction === 'above' ? point.limits.alarmHigh : point.limits.alarmLow;
     return limitValue === activeAlarm.limitValue
       ? []
       : [closeAlarm(activeAlarm, 'limits_changed', now)];

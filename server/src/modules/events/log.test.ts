@@ -67,14 +67,16 @@ it('returns at most 500 events a page, oldest first', async () => {
   expect(await pool.readEvents()).toMatchObject([{ title: 'Event 500' }]);
 });
 
-it('keeps text that has a meaning in an array literal', async () => {
-  const pool = await createMonitoredPool(server);
-  const titles = ['NULL', '{"Pool", \\ \'2\'}', ''];
+it.each(['NULL', '', ' {Pool, 2} ', 'Pool "2"', 'C:\\pool', 'Pool\n2', 'ClO₂ 💧'])(
+  'stores the title %j unchanged',
+  async title => {
+    const pool = await createMonitoredPool(server);
 
-  await appendTitles(pool, titles);
+    await appendTitles(pool, [title]);
 
-  expect((await pool.readEvents()).map(event => event.title)).toEqual(titles);
-});
+    expect(await pool.readEvents()).toMatchObject([{ title }]);
+  },
+);
 
 it('returns 422 for a cursor that it did not issue', async () => {
   expect((await getEventsAfter(await createTestOrganization(server), 'abc')).status).toBe(422);

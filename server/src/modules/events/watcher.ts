@@ -3,7 +3,8 @@ import { eventCounters } from '../../database/schema/events.js';
 import type { Tenant } from '../../database/tenant.js';
 import { equalsAny } from '../../database/unnest.js';
 import type { Dependencies } from '../../dependencies.js';
-import type { EventPosition } from './log.js';
+import { groupBy } from '../../groupBy.js';
+import { encodePosition, type EventPosition } from './log.js';
 import { readEventBatch, type EventBatch } from './page.js';
 
 const POLL_INTERVAL_MS = 100;
@@ -21,21 +22,14 @@ interface Waiter extends WaitRequest {
   reject(error: unknown): void;
 }
 
-/** Groups waiters by organisation and cursor. */
-function groupWaiters(waiters: Waiter[]): [Waiter, ...Waiter[]][] {
-  const groups = new Map<string, [Waiter, ...Waiter[]]>();
-  for (const waiter of waiters) {
-    const key = `${waiter.tenant.orgId}/${waiter.position.sequenceNumber}/${waiter.position.id}`;
-    const group = groups.get(key);
-    if (group) group.push(waiter);
-    else groups.set(key, [waiter]);
-  }
-  return [...groups.values()];
+function getGroupKey({ tenant, position }: Waiter): string {
+  return `${tenant.orgId}/${encodePosition(position)}`;
 }
 
-/** Answers every waiter of `group` from one read. */
-async function deliverEvents(group: [Waiter, ...Waiter[]]): Promise<void> {
-  const [{ tenant, position }] = group;
+/** Answers every waiter of `group`, which share an organisation and a position, from one read. */
+async function deliverEvents(group: Waiter[]): Promise<void> {
+  if (!group[0]) return;
+  const { tenant, position } = group[0];
   const sessionIds = group.flatMap(waiter => waiter.sessionIds);
   try {
     const batch = await tenant.runTransaction(transaction =>
@@ -75,7 +69,8 @@ export function createEventWatcher({ database, shutdownSignal }: Dependencies) {
     await sleep(POLL_INTERVAL_MS);
     while (waiters.size > 0) {
       try {
-        await Promise.all(groupWaiters(await listWaitersWithEvents()).map(deliverEvents));
+        const groups = groupBy(await listWaitersWithEvents(), getGroupKey);
+        await Promise.all([...groups.values()].map(deliverEvents));
       } catch (error) {
         for (const waiter of waiters) waiter.reject(error);
       }

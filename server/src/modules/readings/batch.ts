@@ -1,3 +1,4 @@
+import { groupBy } from '../../groupBy.js';
 import { ApiError } from '../../http/errors.js';
 import { MAX_BATCH_SIZE, readingInputSchema, type IngestResult } from './schemas.js';
 
@@ -50,18 +51,12 @@ export function parseBatch(items: unknown[], now: Date): ReadingBatch {
       `readings has ${items.length} items, expected at most ${MAX_BATCH_SIZE}`,
     );
   }
-  const batch: ReadingBatch = { readingsByPointId: new Map(), rejectedReadings: [] };
-  for (const [index, item] of items.entries()) {
-    const result = parseReading(item, index, now);
-    if ('code' in result) {
-      batch.rejectedReadings.push(result);
-      continue;
-    }
-    const pointReadings = batch.readingsByPointId.get(result.pointId);
-    if (pointReadings) pointReadings.push(result);
-    else batch.readingsByPointId.set(result.pointId, [result]);
-  }
-  return batch;
+  const results = items.map((item, index) => parseReading(item, index, now));
+  const validReadings = results.filter(result => 'pointId' in result);
+  return {
+    readingsByPointId: groupBy(validReadings, reading => reading.pointId),
+    rejectedReadings: results.filter(result => 'code' in result),
+  };
 }
 
 /** Sorts one point's readings by `ts`. Of those with the same `ts`, the first is kept. */

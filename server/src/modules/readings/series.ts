@@ -7,9 +7,9 @@ import {
 } from '../../database/schema/readings.js';
 import { points, systems } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
+import { convertToEpochMs, truncateToBucket } from '../../database/time.js';
 import { createNotFoundError } from '../../http/errors.js';
 import type { ChartRange, ReadingSeries } from './schemas.js';
-import { truncateToBucket } from './storage.js';
 
 const RANGES: Record<ChartRange, { durationSeconds: number; bucketSeconds: number }> = {
   '1h': { durationSeconds: 3600, bucketSeconds: 10 },
@@ -17,7 +17,7 @@ const RANGES: Record<ChartRange, { durationSeconds: number; bucketSeconds: numbe
   '7d': { durationSeconds: 7 * 86_400, bucketSeconds: ROLLUP_BUCKET_SECONDS },
 };
 
-type BucketRow = Record<'startSeconds' | 'min' | 'max' | 'sum' | 'readingCount', number>;
+type BucketRow = Record<'startMs' | 'min' | 'max' | 'sum' | 'readingCount', number>;
 
 /** Returns the current time, or the latest reading's `ts` when a gateway's clock is ahead. */
 async function getSeriesEndTime(transaction: TenantTransaction, pointId: string): Promise<Date> {
@@ -70,7 +70,7 @@ export async function getReadingSeries(
       ? selectRollupBuckets(pointId, startTime, endTime)
       : selectRawBuckets(pointId, startTime, endTime, bucketSeconds);
   const { rows } = await transaction.execute<BucketRow>(sql`
-    select date_part('epoch', bucket_start) as "startSeconds", min, max, sum,
+    select ${convertToEpochMs(sql`bucket_start`)} as "startMs", min, max, sum,
       reading_count as "readingCount"
     from (${bucketQuery}) as buckets
     order by bucket_start`);
@@ -78,8 +78,8 @@ export async function getReadingSeries(
     startTime: startTime.toISOString(),
     endTime: endTime.toISOString(),
     bucketSeconds,
-    buckets: rows.map(({ startSeconds, min, max, sum, readingCount }) => ({
-      ts: new Date(Math.max(startSeconds * 1000, startTime.getTime())).toISOString(),
+    buckets: rows.map(({ startMs, min, max, sum, readingCount }) => ({
+      ts: new Date(Math.max(startMs, startTime.getTime())).toISOString(),
       min,
       max,
       // Rounding errors in `sum` can put the quotient outside the range of the values.

@@ -1,15 +1,11 @@
-import { and, eq, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import { readingRollups, readings, ROLLUP_BUCKET_SECONDS } from '../../database/schema/readings.js';
 import { points, systems } from '../../database/schema/systems.js';
 import type { Tenant, TenantTransaction } from '../../database/tenant.js';
+import { truncateToBucket } from '../../database/time.js';
 import { unnestRows } from '../../database/unnest.js';
 import { lockSystems } from '../systems/access.js';
 import type { BatchReading } from './batch.js';
-
-/** Buckets are aligned to the Unix epoch, so no time zone affects them. */
-export function truncateToBucket(ts: SQLWrapper | Date, bucketSeconds: number): SQL {
-  return sql`date_bin(make_interval(secs => ${bucketSeconds}), ${ts}, 'epoch'::timestamptz)`;
-}
 
 /** Inserts the readings that are not stored yet, adds them to the rollups and returns their count. */
 export async function insertReadings(

@@ -126,7 +126,7 @@ async function reevaluatePoints(
     ),
   );
   const changes = pointStates.flatMap(point => {
-    if (!isSystemArchived && !point.archivedAt) return evaluateLimits(point, now);
+    if (!isSystemArchived && !point.isArchived) return evaluateLimits(point, now);
     return point.activeAlarm ? closeAlarm(point.activeAlarm, 'archived', now) : [];
   });
   return saveAlarmChanges(transaction, changes, now);

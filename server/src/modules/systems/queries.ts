@@ -1,14 +1,21 @@
-import { and, count, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import { reports } from '../../database/schema/reports.js';
 import { components, systems } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
+import { convertToEpochMs } from '../../database/time.js';
 import { equalsAny } from '../../database/unnest.js';
+import { groupBy } from '../../groupBy.js';
 import { createPage, decodeCursor } from '../../http/cursor.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { idSchema } from '../../http/schemas.js';
 import { selectSystemActivity } from './activity.js';
-import type { System, SystemSummary } from './schemas.js';
+import type { PointStatus, System, SystemSummary } from './schemas.js';
 import { getSystemStatus } from './status.js';
+
+type SummaryRow = Omit<SystemSummary, 'status' | 'lastSeenAt'> & {
+  worstPointStatus: PointStatus | null;
+  lastSeenMs: number | null;
+};
 
 /** Lists systems in id order: those of `systemIds`, or else all that are not archived. */
 export async function listSystemSummaries(
@@ -16,32 +23,26 @@ export async function listSystemSummaries(
   systemIds?: string[],
 ): Promise<SystemSummary[]> {
   const now = new Date();
-  const activity = selectSystemActivity(transaction, now, systemIds).as('activity');
-  const openReports = transaction
+  const openReportCounts = transaction
     .select({ systemId: reports.systemId, reportCount: count().as('report_count') })
     .from(reports)
     .where(and(eq(reports.status, 'open'), systemIds && equalsAny(reports.systemId, systemIds)))
-    .groupBy(reports.systemId)
-    .as('open_reports');
-  const rows = await transaction
-    .select({
-      id: systems.id,
-      name: systems.name,
-      serialNumber: systems.serialNumber,
-      systemType: systems.systemType,
-      addressText: systems.addressText,
-      lastSeenAt: activity.lastSeenAt,
-      worstPointStatus: activity.worstPointStatus,
-      staleReadingCount: activity.staleReadingCount,
-      openReportCount: openReports.reportCount,
-    })
-    .from(systems)
-    .leftJoin(activity, eq(activity.systemId, systems.id))
-    .leftJoin(openReports, eq(openReports.systemId, systems.id))
-    .where(systemIds ? equalsAny(systems.id, systemIds) : isNull(systems.archivedAt))
-    .orderBy(systems.id);
+    .groupBy(reports.systemId);
+  // Every open app polls this list, and Drizzle's row mapping would take as long as the query.
+  const { rows } = await transaction.execute<SummaryRow>(sql`
+    select id, name, serial_number as "serialNumber", system_type as "systemType",
+      address_text as "addressText", worst_point_status as "worstPointStatus",
+      ${convertToEpochMs(sql`last_seen_at`)} as "lastSeenMs",
+      coalesce(stale_reading_count, 0) as "stalePointCount",
+      coalesce(report_count, 0)::int as "openReportCount"
+    from ${systems}
+    left join ${selectSystemActivity(transaction, now, systemIds)} as activity on activity.system_id = id
+    left join ${openReportCounts} as open_reports on open_reports.system_id = id
+    where ${systemIds ? equalsAny(systems.id, systemIds) : isNull(systems.archivedAt)}
+    order by id`);
   return rows.map(row => {
-    const status = getSystemStatus(row, now);
+    const lastSeenAt = row.lastSeenMs === null ? null : new Date(row.lastSeenMs);
+    const status = getSystemStatus({ worstPointStatus: row.worstPointStatus, lastSeenAt }, now);
     return {
       id: row.id,
       name: row.name,
@@ -49,9 +50,9 @@ export async function listSystemSummaries(
       systemType: row.systemType,
       addressText: row.addressText,
       status,
-      lastSeenAt: row.lastSeenAt?.toISOString() ?? null,
-      openReportCount: row.openReportCount ?? 0,
-      stalePointCount: status === 'offline' ? 0 : row.staleReadingCount,
+      lastSeenAt: lastSeenAt?.toISOString() ?? null,
+      openReportCount: row.openReportCount,
+      stalePointCount: status === 'offline' ? 0 : row.stalePointCount,
     };
   });
 }
@@ -82,6 +83,7 @@ async function listSystems(
     .from(components)
     .where(equalsAny(components.systemId, systemIds))
     .orderBy(components.sortIndex);
+  const componentsBySystemId = groupBy(componentRows, component => component.systemId);
   return systemRows.flatMap(({ id, orgId, installDate, customerName, lat, lng }) => {
     const summary = summariesById.get(id);
     if (!summary) return [];
@@ -93,7 +95,7 @@ async function listSystems(
       lat,
       lng,
       qrCode: `sys:${id}`,
-      components: componentRows.filter(component => component.systemId === id),
+      components: componentsBySystemId.get(id) ?? [],
     };
   });
 }

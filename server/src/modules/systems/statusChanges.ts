@@ -20,7 +20,8 @@ function canChangeSystemStatus({ point, reading }: PointUpdate, now: Date): bool
   return (
     !latestReading ||
     isReadingStale(latestReading.ts, now) ||
-    getPointStatus(latestReading.value, point) !== getPointStatus(reading.value, point)
+    getPointStatus(latestReading.value, point.limits) !==
+      getPointStatus(reading.value, point.limits)
   );
 }
 
