@@ -1,4 +1,5 @@
 import type { DownloadRequest, FileSystem } from '../../src/device/fileSystem';
+import { rejectOnAbort } from './abortable';
 import type { Launch } from './launch';
 import type { Bytes } from './phoneState';
 
@@ -54,7 +55,7 @@ export function createFakeFileSystem({
     }),
     deletePath: createNativeCall(disk.deletePath),
     getFreeBytes: createNativeCall(disk.getFreeBytes),
-    downloadFile: createNativeCall(downloadFile),
+    downloadFile: request => rejectOnAbort(createNativeCall(downloadFile)(request), request.signal),
     getFileUri: path => `file://${path.split('/').map(encodeURIComponent).join('/')}`,
     createUploadPart: (path, fileName, mediaType) =>
       disk.hasFile(path)

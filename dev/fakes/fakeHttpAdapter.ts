@@ -1,10 +1,10 @@
 import axios, {
   AxiosError,
-  CanceledError,
   type AxiosAdapter,
   type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from 'axios';
+import { rejectOnAbort } from './abortable';
 import { MISSING_FILE_MEDIA_TYPE } from './fakeFileSystem';
 import type { Launch } from './launch';
 import type { Bytes } from './phoneState';
@@ -50,12 +50,11 @@ export function createFakeHttpAdapter({ phone, signal, createNativeCall }: Launc
     return { status, statusText, headers: Object.fromEntries(headers), data, config, request };
   }
 
-  return createNativeCall(async (config: InternalAxiosRequestConfig<BodyInit>) => {
+  const settleRequest = createNativeCall(async (config: InternalAxiosRequestConfig<BodyInit>) => {
     const timeout = new AbortController();
     const timer = config.timeout ? setTimeout(() => timeout.abort(), config.timeout) : undefined;
     const response = await sendRequest(config, timeout.signal)
       .catch((error: unknown) => {
-        if (config.signal?.aborted) throw new CanceledError(undefined, config);
         if (timeout.signal.aborted) {
           const message = `timeout of ${config.timeout}ms exceeded`;
           throw new AxiosError(message, AxiosError.ECONNABORTED, config);
@@ -70,4 +69,11 @@ export function createFakeHttpAdapter({ phone, signal, createNativeCall }: Launc
     const message = `Request failed with status code ${status}`;
     throw new AxiosError(message, code, config, response.request, response);
   });
+
+  // An abort rejects even after termination, so that the caller clears its timers. axios turns that
+  // rejection into a CanceledError.
+  return config =>
+    config.signal
+      ? rejectOnAbort(settleRequest(config), config.signal as AbortSignal)
+      : settleRequest(config);
 }
