@@ -1,5 +1,4 @@
 import type { DownloadRequest, FileSystem } from '../../src/device/fileSystem';
-import { rejectOnAbort } from './abortable';
 import type { Launch } from './launch';
 import type { Bytes } from './phoneState';
 
@@ -55,7 +54,8 @@ export function createFakeFileSystem({
     }),
     deletePath: createNativeCall(disk.deletePath),
     getFreeBytes: createNativeCall(disk.getFreeBytes),
-    downloadFile: request => rejectOnAbort(createNativeCall(downloadFile)(request), request.signal),
+    // Termination rejects a download, so that the caller clears its timers.
+    downloadFile,
     getFileUri: path => `file://${path.split('/').map(encodeURIComponent).join('/')}`,
     createUploadPart: (path, fileName, mediaType) =>
       disk.hasFile(path)

@@ -56,7 +56,7 @@ export function createPhone({ transport, imaging, redirectUri, state }: PhoneOpt
   };
   let appProcess = new AbortController();
 
-  /** Kills the app's process: none of its pending or later calls settles or takes effect. */
+  /** Kills the app's process: none of its pending or later calls takes effect. */
   function terminateApp(): void {
     appProcess.abort();
     for (const prompt of Object.values(prompts)) prompt.dismiss();
