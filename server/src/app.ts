@@ -1,8 +1,8 @@
 import { except } from 'hono/combine';
-import { compress } from 'hono/compress';
 import type { Dependencies } from './dependencies.js';
 import { authenticateApiKey, authenticateUser } from './http/authentication.js';
 import { limitBodySize } from './http/bodyLimit.js';
+import { compressJson } from './http/compression.js';
 import { createErrorHandler } from './http/errorHandler.js';
 import { serveOpenApiDocument } from './http/openApi.js';
 import { logRequests } from './http/requestLog.js';
@@ -20,7 +20,7 @@ export function createApp(dependencies: Dependencies) {
   const { config, database, logger } = dependencies;
   const app = createRouter();
   app.onError(createErrorHandler(logger));
-  app.use(logRequests(logger), setResponseHeaders, compress(), rejectUnknownRoute);
+  app.use(logRequests(logger), setResponseHeaders, compressJson, rejectUnknownRoute);
 
   // The token endpoints apply their own body limit, to answer with an RFC 6749 error.
   app.route('/', createTokenRouter(dependencies));
