@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
   text: { flex: 1 },

@@ -46,5 +46,5 @@ export function describeAlarmDetails(alarm: LocalAlarm, nowMs: number): string {
   const timeText = alarm.isAcknowledgementQueued
     ? 'not sent yet'
     : formatDateTime(alarm.acknowledgedAt, nowMs);
-  return `${summary}\nAcknowledged by ${alarm.acknowledgedBy} · ${timeText}`;
+  return `${summary}\nAcknowledged by ${alarm.acknowledgedBy}, ${timeText}`;
 }

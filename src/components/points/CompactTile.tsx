@@ -33,17 +33,14 @@ export const CompactTile = memo(function CompactTile({
       <ThemedText variant="caption" color={tileColors.label} numberOfLines={1}>
         {name}
       </ThemedText>
-      <View style={styles.valueRow}>
-        <View style={styles.value}>
-          <ValueWithUnit
-            valueText={valueText}
-            unit={unit}
-            variant="heading"
-            color={tileColors.value}
-          />
-        </View>
-        {icon && <Icon name={icon} size={12} color={tone} />}
-      </View>
+
+      <ValueWithUnit
+        valueText={valueText}
+        unit={unit}
+        variant="heading"
+        color={tileColors.value}
+        trailing={icon && <Icon name={icon} size={12} color={tone} />}
+      />
     </View>
   );
 });
@@ -56,6 +53,4 @@ const styles = StyleSheet.create({
     paddingLeft: 10,
     borderRadius: RADIUS.tile,
   },
-  valueRow: { flexDirection: 'row', alignItems: 'center' },
-  value: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import type { PointStatus } from '../../networking/generated/api';
 import type { ColorName } from '../../theme/colors';
 import { RADIUS } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeProvider';
+import { ThemedText } from '../ThemedText';
 import { getLimitZones, getPositionInZone } from './limitZones';
 import type { PointDisplay } from './pointDisplay';
 
@@ -19,7 +20,11 @@ export function LimitGauge({ point }: { point: PointDisplay }) {
   const { value, status, tone } = point;
   const zones = getLimitZones(point);
   if (value === null || zones.length < 2) {
-    return null;
+    return (
+      <ThemedText variant="caption" color="onSurfaceVariant">
+        No limits set
+      </ThemedText>
+    );
   }
   const isGrayed = tone === 'neutral';
   const markerColor = isGrayed ? colors.neutral : colors.onSurface;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { SPACING } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Card } from '../Card';
@@ -17,6 +18,7 @@ export const POINT_TILE_HEIGHT = 96;
 export const PointTile = memo(function PointTile(point: PointDisplay) {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const tileColors = getTileColors(point.tone, 'surface');
   return (
     <Card
@@ -29,7 +31,7 @@ export const PointTile = memo(function PointTile(point: PointDisplay) {
         <ThemedText
           variant="captionMedium"
           color={tileColors.label}
-          numberOfLines={2}
+
           style={styles.name}>
           {point.name}
         </ThemedText>
@@ -40,7 +42,7 @@ export const PointTile = memo(function PointTile(point: PointDisplay) {
       <ValueWithUnit
         valueText={point.valueText}
         unit={point.unit}
-        variant="title"
+        variant={isNarrowWindow ? 'headline' : 'title'}
         color={tileColors.value}
       />
       <View style={styles.footer}>

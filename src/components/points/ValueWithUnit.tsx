@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { COMPACT_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '../../theme/scales';
@@ -8,13 +9,15 @@ interface ValueWithUnitProps {
   unit: string;
   variant: TextVariant;
   color: ColorName;
+  /** Aligned to the end of the last line. */
+  trailing?: ReactNode;
 }
 
 /** The longest value that fits a tile at full size on a 320 pt screen. */
 const FULL_SIZE_LENGTH = 6;
 
 /** A number is never truncated: a long one shrinks, and the unit wraps below it. */
-export function ValueWithUnit({ valueText, unit, variant, color }: ValueWithUnitProps) {
+export function ValueWithUnit({ valueText, unit, variant, color, trailing }: ValueWithUnitProps) {
   const scale = Math.min(1, (FULL_SIZE_LENGTH + 1) / (valueText.length + 1));
   const fontSize = Math.max(TYPOGRAPHY[variant].fontSize * scale, TYPOGRAPHY.footnote.fontSize);
   return (
@@ -36,10 +39,12 @@ export function ValueWithUnit({ valueText, unit, variant, color }: ValueWithUnit
           {unit}
         </ThemedText>
       )}
+      {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
+  trailing: { marginLeft: 'auto', alignSelf: 'center' },
 });

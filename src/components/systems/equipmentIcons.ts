@@ -10,6 +10,8 @@ const SYSTEM_ICON_RULES: IconRules = [
   [/boiler|steam/i, 'fire-flame-simple'],
   [/\bcip\b|clean/i, 'spray-can-sparkles'],
   [/neutrali|waste|effluent/i, 'flask'],
+  [/irrigat|nutrient/i, 'seedling'],
+  [/membrane|osmosis|filt/i, 'filter'],
   [/drink|potable|chlor|disinfect/i, 'faucet-drip'],
 ];
 

@@ -41,7 +41,7 @@ export function StatusSummary({ systems, isOutdated }: StatusSummaryProps) {
           </ThemedText>
           <View style={styles.labelRow}>
             <Icon name={icon} size={11} color="onGradient" />
-            <ThemedText variant="caption" {...FITTED_TEXT} style={styles.label}>
+            <ThemedText variant="footnote" {...FITTED_TEXT} style={styles.label}>
               {label}
             </ThemedText>
           </View>
@@ -55,11 +55,10 @@ const createStyles = ({ colors, spacing, radius }: Theme) =>
   StyleSheet.create({
     card: { minHeight: STATUS_SUMMARY_HEIGHT, flexDirection: 'row', padding: spacing.sm },
     cell: {
-      flexGrow: 1,
-      flexShrink: 1,
+      flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      padding: spacing.xs,
+      paddingBottom: spacing.xs,
       borderRadius: radius.card,
     },
     alarmCell: { backgroundColor: colors.gradientAlarmInset },

@@ -26,7 +26,7 @@ export const ChartPlot = memo(function ChartPlot({
   const { colors } = useTheme();
   const { width, plotLeft, bands, latestPosition } = geometry;
   const lineColor = isOutdated ? colors.neutral : colors.primary;
-  const alarmLimits = bands.flatMap(band => band.alarmLimit ?? []);
+  const limits = bands.flatMap(({ status, limit }) => (limit ? { ...limit, status } : []));
   return (
     <Svg aria-hidden width={width} height={CHART_HEIGHT}>
       {bands.map(({ status, y, height }) => (
@@ -59,17 +59,17 @@ export const ChartPlot = memo(function ChartPlot({
           {label}
         </Text>
       ))}
-      {alarmLimits.map(({ y, labelY, label }) => (
+      {limits.map(({ status, y, labelY, label }) => (
         <G key={label}>
           <Line
             x1={plotLeft}
             x2={width}
             y1={y}
             y2={y}
-            stroke={colors.alarmFill}
+            stroke={colors[STATUS_FILL_COLORS[status]]}
             strokeDasharray="4 4"
           />
-          <Text {...LABEL_FONT} x={plotLeft + 6} y={labelY} fill={colors.alarm}>
+          <Text {...LABEL_FONT} x={plotLeft + 6} y={labelY} fill={colors[status]}>
             {label}
           </Text>
         </G>

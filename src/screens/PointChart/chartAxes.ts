@@ -7,7 +7,7 @@ import { formatTimeOfDay, formatWeekday } from '../../utils/timeFormat';
 const DOMAIN_PADDING_RATIO = 0.14;
 /** A limit further from the data than this many data spans would flatten the line. */
 const MAX_LIMIT_DISTANCE_RATIO = 8;
-const MAX_VALUE_TICK_COUNT = 6;
+const MAX_VALUE_TICK_COUNT = 7;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 export type Interval = readonly [start: number, end: number];

@@ -40,7 +40,7 @@ it('shows a single high and a single low reading of a week beyond the alarm limi
     bucketSeconds: 1800,
   });
 
-  const [lowLimitY, highLimitY] = bands.map(band => band.alarmLimit.y);
+  const [lowLimitY, highLimitY] = bands.map(band => band.limit.y);
   const envelopeYs = listYCoordinates(envelopePath);
   expect(envelopeYs.filter(y => y > 0 && y < highLimitY)).toHaveLength(1);
   expect(envelopeYs.filter(y => y > lowLimitY && y < PLOT_HEIGHT)).toHaveLength(1);
@@ -89,7 +89,7 @@ it('omits the band of a distant limit that would flatten the line', () => {
     point: { ...POINT, alarmHigh: 1000 },
   });
 
-  expect(bands.map(band => band.alarmLimit.label)).toEqual([expect.stringContaining('below')]);
+  expect(bands.map(band => band.limit.label)).toEqual([expect.stringContaining('below')]);
 });
 
 it('labels each day of the 7 d range once', () => {

@@ -1,4 +1,5 @@
 import { getLimitZones } from '../../components/points/limitZones';
+import { STATUS_APPEARANCE } from '../../components/statusAppearance';
 import type { MeasuringPoint, ReadingBucket, ReadingSeries } from '../../networking/generated/api';
 import { formatLimit } from '../../utils/numberFormat';
 import { getTimeTicks, getValueDomain, getValueTicks, type Interval } from './chartAxes';
@@ -40,11 +41,18 @@ function getBands(point: MeasuringPoint, scaleY: Scale) {
     if (status === 'ok' || height === 0) {
       return [];
     }
-    const limit =
-      high === Infinity
-        ? { y: y + height, labelY: y + height - 6, label: `Alarm above ${formatLimit(low)}` }
-        : { y, labelY: y + (height < 18 ? -6 : 14), label: `Alarm below ${formatLimit(high)}` };
-    return { status, y, height, alarmLimit: status === 'alarm' ? limit : null };
+    const statusLabel = STATUS_APPEARANCE[status].label;
+    const isUpperBand = high === Infinity || low === point.warnHigh;
+    const limit = isUpperBand
+      ? { y: y + height, labelY: y + height - 6, label: `${statusLabel} above ${formatLimit(low)}` }
+      : {
+          y,
+          labelY: y + (height < 18 ? -6 : 14),
+          label: `${statusLabel} below ${formatLimit(high)}`,
+        };
+    // An inner band can be too thin for a label.
+    const isOutermost = isUpperBand ? y === 0 : scaleY(low) === PLOT_HEIGHT;
+    return { status, y, height, limit: isOutermost ? limit : null };
   });
 }
 

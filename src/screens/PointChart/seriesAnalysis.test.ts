@@ -5,8 +5,16 @@ const BUCKETS = [
   { ts: '2027-01-08T09:00:00Z', min: 800, max: 800, average: 800, readingCount: 1 },
 ];
 
-it('weights the average by the number of readings in each bucket', () => {
-  expect(getStatistics(BUCKETS)).toEqual({ minimum: 690, average: 710, maximum: 800 });
+it('gives a partial bucket less weight in the average', () => {
+  const buckets = [BUCKETS[0], BUCKETS[0], { ...BUCKETS[1], readingCount: 2 }];
+
+  expect(getStatistics(buckets).average).toBe(710);
+});
+
+it('gives a period of faster sampling no extra weight in the average', () => {
+  const buckets = [BUCKETS[0], { ...BUCKETS[1], readingCount: 900 }];
+
+  expect(getStatistics(buckets).average).toBe(750);
 });
 
 it('gives a flat line its exact value as the average', () => {
@@ -23,6 +31,6 @@ it('summarizes the extremes and gaps for a screen reader', () => {
   );
 
   expect(summary).toBe(
-    'Chart of Redox in the last 24 hours. Minimum 690, average 710, maximum 800. 1 gap without readings.',
+    'Chart of Redox in the last 24 hours. Minimum 690, average 750, maximum 800. 1 gap without readings.',
   );
 });

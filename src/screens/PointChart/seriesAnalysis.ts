@@ -7,14 +7,17 @@ const MIN_GAP_MS = 15 * MINUTE_MS;
 const MAX_CONNECTED_INTERVAL_MS = 3 * HOUR_MS;
 const GAP_INTERVAL_RATIO = 3;
 
+function getMedian(values: readonly number[]): number {
+  const sortedValues = [...values].sort((first, second) => first - second);
+  return sortedValues[Math.floor((values.length - 1) / 2)] ?? 0;
+}
+
 /** Splits the buckets where readings are missing, judged by the point's usual sampling interval. */
 export function splitAtGaps({ buckets, bucketSeconds }: ReadingSeries): ReadingBucket[][] {
   const times = buckets.map(bucket => Date.parse(bucket.ts));
   const intervals = times.map((time, index) => time - (times[index - 1] ?? -Infinity));
-  const sortedIntervals = intervals.slice(1).sort((first, second) => first - second);
-  const medianInterval = sortedIntervals[Math.floor((sortedIntervals.length - 1) / 2)] ?? 0;
   const maxInterval = Math.min(
-    Math.max(medianInterval * GAP_INTERVAL_RATIO, MIN_GAP_MS + bucketSeconds * 1000),
+    Math.max(getMedian(intervals.slice(1)) * GAP_INTERVAL_RATIO, MIN_GAP_MS + bucketSeconds * 1000),
     MAX_CONNECTED_INTERVAL_MS,
   );
   const startIndexes = intervals.flatMap((interval, index) =>
@@ -27,12 +30,15 @@ export function splitAtGaps({ buckets, bucketSeconds }: ReadingSeries): ReadingB
 
 /** `buckets` must not be empty. */
 export function getStatistics(buckets: readonly ReadingBucket[]) {
-  const readingCount = buckets.reduce((sum, bucket) => sum + bucket.readingCount, 0);
-  const total = buckets.reduce((sum, bucket) => sum + bucket.average * bucket.readingCount, 0);
+  // The cap keeps a period of faster sampling, as during an alarm, from dominating the average.
+  const maxWeight = getMedian(buckets.map(bucket => bucket.readingCount));
+  const getWeight = (bucket: ReadingBucket) => Math.min(bucket.readingCount, maxWeight);
+  const totalWeight = buckets.reduce((sum, bucket) => sum + getWeight(bucket), 0);
+  const total = buckets.reduce((sum, bucket) => sum + bucket.average * getWeight(bucket), 0);
   const minimum = Math.min(...buckets.map(bucket => bucket.min));
   const maximum = Math.max(...buckets.map(bucket => bucket.max));
   // Rounding error must not move the average of a flat line across a limit that it touches.
-  return { minimum, average: Math.min(Math.max(total / readingCount, minimum), maximum), maximum };
+  return { minimum, average: Math.min(Math.max(total / totalWeight, minimum), maximum), maximum };
 }
 
 export function formatStatistics(buckets: readonly ReadingBucket[], point: MeasuringPoint) {

@@ -14,6 +14,8 @@ import type { System } from '../../networking/generated/api';
 import { SPACING } from '../../theme/scales';
 import { describeComponent, formatCoordinates, getMasterData } from './overviewModel';
 
+const MAX_COLUMN_TEXT_LENGTH = 30;
+
 interface OverviewTabProps {
   system: System;
   /** Scrolls with the content, which a small screen needs. */
@@ -42,7 +44,10 @@ export function OverviewTab({ system, header }: OverviewTabProps) {
           <DetailSection title="Master data">
             <Card style={styles.fields}>
               {getMasterData(system).map(({ label, value }) => (
-                <View key={label} accessible style={styles.field}>
+                <View
+                  key={label}
+                  accessible
+                  style={[styles.field, value.length > MAX_COLUMN_TEXT_LENGTH && styles.wideField]}>
                   <ThemedText variant="caption" color="onSurfaceVariant">
                     {label}
                   </ThemedText>
@@ -76,4 +81,5 @@ export function OverviewTab({ system, header }: OverviewTabProps) {
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   field: { flexGrow: 1, flexBasis: '40%' },
+  wideField: { flexBasis: '100%' },
 });

@@ -66,7 +66,7 @@ function getOfflineHeadline({ system, nowMs }: HeadlineInput): SystemHeadline | 
         title: `No readings since ${formatDateTime(system.lastSeenAt, nowMs)}`,
         detail: 'Check its power and connection',
       }
-    : { title: 'No readings yet', detail: 'Values appear once it is connected' };
+    : { title: 'No readings yet', detail: 'Waiting for it to connect' };
 }
 
 function getViolationHeadline({ points, nowMs }: HeadlineInput): SystemHeadline | null {

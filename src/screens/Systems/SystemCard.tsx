@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { COMPACT_TILE_HEIGHT, CompactTile } from '../../components/points/CompactTile';
@@ -10,6 +10,7 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { getSystemIcon } from '../../components/systems/equipmentIcons';
 import type { SystemRowProps } from '../../components/systems/SystemList';
 import { ThemedText } from '../../components/ThemedText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useLivePoints } from '../../hooks/useLivePoints';
 import type { Theme } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -17,8 +18,6 @@ import { useStyles } from '../../theme/useStyles';
 import { getSystemCardModel } from './systemCardModel';
 
 const RING_SIZE = 48;
-/** On a narrower window, or with larger text, the name needs the icon's space. */
-const MIN_WIDTH_WITH_ICON = 340;
 
 export const SystemCard = memo(function SystemCard({
   system,
@@ -28,7 +27,7 @@ export const SystemCard = memo(function SystemCard({
   const navigation = useNavigation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const { pointsQuery, pointContext } = useLivePoints(system, isVisible);
   const model = getSystemCardModel({
     system,
@@ -45,7 +44,7 @@ export const SystemCard = memo(function SystemCard({
       onPress={() => navigation.navigate('SystemDetail', { systemId: system.id })}
       style={styles.card}>
       <View style={styles.header}>
-        {width / fontScale >= MIN_WIDTH_WITH_ICON && (
+        {!isNarrowWindow && (
           <View style={[styles.ring, { borderColor: colors[ringColor] }]}>
             <View style={styles.ringCenter}>
               <Icon name={getSystemIcon(system)} size={17} color="onSurfaceVariant" />
