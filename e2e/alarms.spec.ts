@@ -111,7 +111,7 @@ for (const { name, values, ageSeconds, expectedCount } of READING_CASES) {
       value,
     }));
 
-    await organization.platform.request('POST', '/platform/readings', { readings });
+    await organization.platform.requestJson('POST', '/platform/readings', { readings });
     await phone.runBackgroundTask();
 
     expect(await listLoggedTitles(phone)).toHaveLength(expectedCount);

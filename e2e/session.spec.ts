@@ -92,7 +92,7 @@ test('signs in with a password that was set through a single-use link', async ({
   organization,
 }) => {
   const { id, email } = await organization.createUser({ password: undefined });
-  const { url } = await organization.platform.request(
+  const { url } = await organization.platform.requestJson(
     'POST',
     `/platform/users/${id}/password-link`,
   );
@@ -115,10 +115,10 @@ test('signs in with a password that was set through a single-use link', async ({
 test('keeps the session when a refresh response is lost', async ({ app, phone, organization }) => {
   await phone.signIn(await organization.createUser());
   await phone.injectFault({ path: '/auth/refresh', fault: 'lostResponse', count: 1 });
-  await phone.injectFault({ path: '/events', fault: 401, count: 2 });
+  const tokens = JSON.parse(await phone.evaluate(({ getState }) => getState().keychainSecret));
+  await phone.setState({ keychainSecret: JSON.stringify({ ...tokens, accessToken: 'expired' }) });
 
-  await phone.runBackgroundTask();
-  await phone.runBackgroundTask();
+  await phone.relaunchApp();
 
   await organization.createSystem({ name: 'New pool' });
   await expect(app.getByText('New pool')).toBeVisible();

@@ -46,15 +46,15 @@ export const createScriptedPushService: PushServiceFactory = ({ clock, signal, r
     }
   });
 
-  function register(categories: PushCategory[]): Promise<void> {
+  function setCategories(categories: PushCategory[]): Promise<void> {
     registeredCategories = categories;
     if (categories.length > 0) playScript().catch(reportFailure);
     return Promise.resolve();
   }
 
   return {
-    register,
-    unregister: () => register([]),
+    register: setCategories,
+    unregister: () => setCategories([]),
     onMessage: listener => {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -28,7 +28,7 @@ export function BrandLayout({ artwork, children }: BrandLayoutProps) {
 const createStyles = ({ colors, spacing, radius }: Theme) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: BRAND_COLORS.background },
-    content: { flexGrow: 1, justifyContent: 'flex-end' },
+    content: { flexGrow: 1 },
     panel: {
       gap: spacing.md,
       padding: spacing.xl + spacing.xs,

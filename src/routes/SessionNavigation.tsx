@@ -12,7 +12,6 @@ import { MainStack } from './MainStack';
 import { createNavigationTheme } from './navigationTheme';
 import type { MainStackParameters } from './parameters';
 
-/** Pushes a new screen, because a mounted one may hold unsaved input for another report. */
 function openTarget(
   navigation: NavigationContainerRef<MainStackParameters>,
   { channel, systemId, reportId }: NotificationTarget,
@@ -21,9 +20,10 @@ function openTarget(
     const route = navigation.getCurrentRoute();
     const isOpen =
       route?.params && 'reportId' in route.params && route.params.reportId === reportId;
+    // `navigate` would reuse another report's screen, together with its input state.
     if (!isOpen) navigation.dispatch(StackActions.push('ReportDetail', { reportId }));
   } else if (systemId) {
-    navigation.dispatch(StackActions.push('SystemDetail', { systemId }));
+    navigation.navigate('SystemDetail', { systemId, tab: 'overview' });
   } else {
     const screen = channel === 'reports' ? 'Reports' : 'Monitoring';
     navigation.navigate('Home', { screen }, { pop: true });

@@ -78,7 +78,7 @@ export function NotificationCard() {
           {appInfo.platform === 'android' && (
             <ListRow
               title="Battery use"
-              subtitle="Do not optimise Doseline, so that Android keeps it running"
+              subtitle="Turn off optimisation so that Doseline keeps running"
               trailing={
                 <Icon name="arrow-up-right-from-square" size={13} color="onSurfaceVariant" />
               }

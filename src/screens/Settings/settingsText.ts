@@ -14,7 +14,7 @@ export const SENSOR_HINTS: Record<SensorState['status'], string | undefined> = {
 
 export const DELIVERY_HINTS: Record<AppInfo['platform'], string> = {
   android:
-    'Notifications arrive within seconds, even with Doseline closed. Open it once after restarting your phone.',
+    'Notifications arrive within seconds, even with Doseline closed. Open it after a phone restart.',
   ios: 'Notifications arrive within seconds while Doseline is open. When it is closed, iOS decides when to check, which can take hours. Do not rely on this phone alone for urgent alarms.',
 };
 

@@ -16,7 +16,7 @@ export function BiometricOfferSheet({ access }: { access: AccessController }) {
       isVisible={sensorType !== null}
       onClose={access.closeOffer}
       title={`Use ${name} sign-in?`}
-      message="Doseline checks that it is you each time it starts, even with no signal. You can change this in Settings."
+      message="Doseline checks that it is you each time it starts, even with no signal."
       confirmLabel={`Use ${name}`}
       cancelLabel="Not now"
       onConfirm={() => void enableLock()}>

@@ -20,6 +20,6 @@ export function describeLockedSession(hasSensor: boolean, isLockRevoked: boolean
     return 'The fingerprints or Face ID on this phone were removed. Sign in with your password.';
   }
   return hasSensor
-    ? 'Doseline is locked. Your work is still on this phone.'
+    ? 'Doseline is locked. Your work is kept.'
     : 'The sensor is not available. Sign in with your password.';
 }

@@ -15,11 +15,7 @@ export function StartScreen({ access }: { access: AccessController }) {
   return (
     <BrandLayout
       artwork={
-        <View
-          accessible
-          role="img"
-          aria-label="Doseline"
-          style={[StyleSheet.absoluteFill, styles.logo]}>
+        <View accessible role="img" aria-label="Doseline" style={styles.logo}>
           <Logo size={LOGO_SIZE} />
         </View>
       }>
@@ -45,5 +41,5 @@ export function StartScreen({ access }: { access: AccessController }) {
 }
 
 const styles = StyleSheet.create({
-  logo: { alignItems: 'center', justifyContent: 'center' },
+  logo: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

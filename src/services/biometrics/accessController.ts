@@ -5,7 +5,7 @@ import type { Services } from '../services';
 import type { SignInFailure } from '../session/signIn';
 import { checkSensor } from './sensor';
 
-export interface AccessState {
+interface AccessState {
   lockStatus: 'checking' | 'cancelled' | 'signInRequired' | 'unlocked';
   /** The sensor that can unlock the stored session. */
   sensorType: SensorType | null;

@@ -22,5 +22,6 @@ export async function displayAlarmNotice(
   notice: AlarmNotice,
 ): Promise<void> {
   if (!listEnabledCategories(preferences.getState()).includes('alarms')) return;
-  await device.notifications.displayNotification({ ...notice, channel: 'alarms', isSilent: false });
+  const isSilent = (await device.notifications.listDisplayedIds()).includes(notice.id);
+  await device.notifications.displayNotification({ ...notice, channel: 'alarms', isSilent });
 }
