@@ -4,7 +4,7 @@ const REQUEST_TIMEOUT_MS = 60_000;
 
 /** `bearerToken` is an access token or an API key. A body is sent as JSON unless it is FormData. */
 export function createApiClient(serverUrl: string, bearerToken: string) {
-  function send(method: string, path: string, body?: object): Promise<Response> {
+  function sendRequest(method: string, path: string, body?: object): Promise<Response> {
     const isJson = body !== undefined && !(body instanceof FormData);
     return fetch(new URL(path, serverUrl), {
       method,
@@ -18,14 +18,14 @@ export function createApiClient(serverUrl: string, bearerToken: string) {
   }
 
   /** Resolves to the parsed response body, and rejects unless the status is 2xx. */
-  async function request<Result>(method: string, path: string, body?: object): Promise<Result> {
-    const response = await send(method, path, body);
+  async function requestJson<Result>(method: string, path: string, body?: object): Promise<Result> {
+    const response = await sendRequest(method, path, body);
     const text = await response.text();
     if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
     return (text ? JSON.parse(text) : undefined) as Result;
   }
 
-  return { send, request };
+  return { sendRequest, requestJson };
 }
 
 export function createFileForm(

@@ -27,6 +27,6 @@ export async function postReadings(
 ): Promise<void> {
   for (let offset = 0; offset < readings.length; offset += MAX_BATCH_SIZE) {
     const batch = readings.slice(offset, offset + MAX_BATCH_SIZE);
-    await platform.request('POST', '/platform/readings', { readings: batch });
+    await platform.requestJson('POST', '/platform/readings', { readings: batch });
   }
 }

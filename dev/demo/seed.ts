@@ -37,7 +37,7 @@ async function seedSystems(
   orgId: string,
 ): Promise<void> {
   const seedTimeMs = Date.now();
-  const { items } = await platform.request<Schema.SystemList>('GET', '/platform/systems');
+  const { items } = await platform.requestJson<Schema.SystemList>('GET', '/platform/systems');
   await Promise.all(
     listDemoSystems(orgId).map(async system => {
       if (!items.find(({ id }) => id === system.id)?.lastSeenAt) {
@@ -60,14 +60,14 @@ async function seedOrganization(
   const logins = Object.values(DEMO_LOGINS).filter(login => login.orgId === orgId);
   for (const { id, email, displayName, role, password } of logins) {
     const input: Schema.UserInput = { email, displayName, role, password };
-    await platform.request('PUT', `/platform/users/${id}`, input);
+    await platform.requestJson('PUT', `/platform/users/${id}`, input);
   }
   const technicianLogin = logins.find(login => login.role === 'technician');
   if (technicianLogin) {
     const tokens = await signIn(serverUrl, technicianLogin);
     const technician = createApiClient(serverUrl, tokens.access_token);
     await seedSystems(platform, technician, orgId);
-    await technician.request('POST', '/auth/sign-out');
+    await technician.requestJson('POST', '/auth/sign-out');
   }
   return apiKey;
 }

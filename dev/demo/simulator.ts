@@ -29,11 +29,13 @@ function listMissingReadings(point: Schema.MeasuringPoint, { startedAtMs, nowMs 
 }
 
 async function updateOrganization(platform: ApiClient, times: TickTimes): Promise<void> {
-  const systems = await platform.request<Schema.SystemList>('GET', '/platform/systems');
+  const systems = await platform.requestJson<Schema.SystemList>('GET', '/platform/systems');
   const pointLists = await Promise.all(
     systems.items
       .filter(system => DEMO_SYSTEMS.some(({ id }) => id === system.id))
-      .map(({ id }) => platform.request<Schema.PointList>('GET', `/platform/systems/${id}/points`)),
+      .map(({ id }) =>
+        platform.requestJson<Schema.PointList>('GET', `/platform/systems/${id}/points`),
+      ),
   );
   const points = pointLists.flatMap(({ items }) => items);
   await postReadings(

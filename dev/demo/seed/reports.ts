@@ -16,7 +16,7 @@ async function recordVisit({ platform, technician }: Clients, report: DemoReport
   const { id, type, title, findings, checklist, photos = [], reference } = report;
   const arrivedAt = formatTimestamp(report.createdAtMs);
   const finishedAt = formatTimestamp(report.createdAtMs + VISIT_DURATION_MS);
-  await platform.request('PUT', `/platform/reports/${id}`, {
+  await platform.requestJson('PUT', `/platform/reports/${id}`, {
     systemId: report.system.id,
     type,
     title,
@@ -24,27 +24,27 @@ async function recordVisit({ platform, technician }: Clients, report: DemoReport
     createdBy: REPORT_AUTHOR,
     createdAt: arrivedAt,
   } satisfies Schema.PlatformReportInput);
-  if (findings) await technician.request('PATCH', `/reports/${id}`, { findings, checklist });
+  if (findings) await technician.requestJson('PATCH', `/reports/${id}`, { findings, checklist });
   for (const { sceneIndex, ...fields } of photos) {
     const jpeg = await renderScenePhoto(sceneIndex);
     const form = createFileForm({ ...fields, takenAt: finishedAt }, jpeg, 'image/jpeg');
-    await technician.request('POST', `/reports/${id}/photos`, form);
+    await technician.requestJson('POST', `/reports/${id}/photos`, form);
   }
   if (reference) {
     const input: Schema.ReferenceInput = { value: reference.value, measuredAt: finishedAt };
-    await technician.request('PUT', `/reports/${id}/measurements/${reference.pointId}`, input);
+    await technician.requestJson('PUT', `/reports/${id}/measurements/${reference.pointId}`, input);
   }
   if (report.status !== 'open') {
-    await technician.request('POST', `/reports/${id}/submit`, { arrivedAt, finishedAt });
+    await technician.requestJson('POST', `/reports/${id}/submit`, { arrivedAt, finishedAt });
   }
 }
 
 /** The server generates the PDF of a report with photos; the others get one dated at the visit. */
 async function closeReport(platform: ApiClient, report: DemoReport): Promise<void> {
   const path = `/platform/reports/${report.id}/close`;
-  if (report.photos) return platform.request('POST', path);
+  if (report.photos) return platform.requestJson('POST', path);
   const pdf = await renderSystemPdf(report.system, report.title, [composeReportPage(report)]);
-  const { pdfDocumentId } = await platform.request<Schema.Report>(
+  const { pdfDocumentId } = await platform.requestJson<Schema.Report>(
     'POST',
     path,
     createFileForm({}, pdf, 'application/pdf'),
@@ -55,7 +55,7 @@ async function closeReport(platform: ApiClient, report: DemoReport): Promise<voi
     title: report.title,
     createdAt: formatTimestamp(report.createdAtMs + VISIT_DURATION_MS),
   };
-  await platform.request(
+  await platform.requestJson(
     'PUT',
     `/platform/documents/${pdfDocumentId}`,
     createFileForm(fields, pdf, 'application/pdf'),
@@ -64,7 +64,7 @@ async function closeReport(platform: ApiClient, report: DemoReport): Promise<voi
 
 async function findStoredStatus(platform: ApiClient, reportId: string) {
   const path = `/platform/reports/${reportId}`;
-  const response = await platform.send('GET', path);
+  const response = await platform.sendRequest('GET', path);
   const body: unknown = await response.json();
   if (response.status === 404) return null;
   if (!response.ok) throw new Error(`GET ${path} returned ${response.status}`);

@@ -28,14 +28,14 @@ export async function seedSystem(
   system: DemoSystem,
   seedTimeMs: number,
 ): Promise<void> {
-  await platform.request(
+  await platform.requestJson(
     'PUT',
     `/platform/systems/${system.id}`,
     system satisfies Schema.SystemInput,
   );
   for (const { id, composePages, ...fields } of listDemoDocuments(system, seedTimeMs)) {
     const pdf = await renderSystemPdf(system, fields.title, composePages());
-    await platform.request(
+    await platform.requestJson(
       'PUT',
       `/platform/documents/${id}`,
       createFileForm(fields, pdf, 'application/pdf'),
@@ -49,8 +49,11 @@ export async function acknowledgePastAlarms(
   technician: ApiClient,
   systemId: string,
 ): Promise<void> {
-  const alarms = await technician.request<Schema.AlarmPage>('GET', `/systems/${systemId}/alarms`);
+  const alarms = await technician.requestJson<Schema.AlarmPage>(
+    'GET',
+    `/systems/${systemId}/alarms`,
+  );
   for (const alarm of alarms.items.filter(({ endedAt }) => endedAt !== null)) {
-    await technician.request('POST', `/alarms/${alarm.id}/acknowledge`);
+    await technician.requestJson('POST', `/alarms/${alarm.id}/acknowledge`);
   }
 }

@@ -1,7 +1,7 @@
 import { Ajv2020 } from 'ajv/dist/2020';
 import addFormats from 'ajv-formats';
 import openApiDocument from '../../server/openapi.json';
-import { createApiClient } from '../demo/apiClient';
+import { createApiClient } from '../../dev/demo/apiClient';
 
 interface Operation {
   responses: Partial<
@@ -48,7 +48,7 @@ export async function readValidatedResponse(method: string, response: Response) 
 export function createContractClient(serverUrl: string, bearerToken: string) {
   const client = createApiClient(serverUrl, bearerToken);
   return {
-    send: async (method: string, path: string, body?: object) =>
-      readValidatedResponse(method, await client.send(method, path, body)),
+    sendRequest: async (method: string, path: string, body?: object) =>
+      readValidatedResponse(method, await client.sendRequest(method, path, body)),
   };
 }
