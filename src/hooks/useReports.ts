@@ -1,6 +1,8 @@
 import { countReports } from '../database/reportRepository';
 import type { ReportFilter } from '../networking/api';
 import { readUnsentWork, type UnsentWork } from '../services/outbox/unsentWork';
+import { getSensorSnapshotResource } from '../services/reports/sensorSnapshot';
+import { readUnsentSubjects } from '../services/reports/unsentSubjects';
 import { getReportListResource } from '../services/resources/reportListResource';
 import { getReportResource } from '../services/resources/reportResource';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -27,4 +29,14 @@ export function useOpenReportCount(): number {
 /** Undefined until the outbox has been read. */
 export function useUnsentWork(): UnsentWork | undefined {
   return useDatabaseQuery(['reports', 'unsentWork'], readUnsentWork).data;
+}
+
+export function useUnsentSubjects() {
+  return useDatabaseQuery(['reports', 'unsentSubjects'], readUnsentSubjects).data;
+}
+
+/** Undefined while `time` is null, and until the server has answered for it once. */
+export function useSensorSnapshot(systemId: string, time: string | null) {
+  const resource = getSensorSnapshotResource(systemId, time);
+  return useStoredQuery(resource, { isRefreshEnabled: time !== null }).data;
 }

@@ -1,0 +1,9 @@
+import { useSnackbar } from '../components/Snackbar';
+
+export const SAVE_FAILURE_MESSAGE = 'Could not save. Free up storage on this phone and try again.';
+
+/** Returns the rejection handler for a write to the phone's database. */
+export function useSaveFailureSnackbar(): () => void {
+  const showSnackbar = useSnackbar();
+  return () => showSnackbar(SAVE_FAILURE_MESSAGE);
+}
