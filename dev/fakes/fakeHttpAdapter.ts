@@ -72,7 +72,7 @@ export function createFakeHttpAdapter({ phone, signal, createNativeCall }: Launc
 
   // An abort rejects even after termination, so that the caller clears its timers. axios turns that
   // rejection into a CanceledError.
-  return config =>
+  return (config: InternalAxiosRequestConfig<BodyInit>) =>
     config.signal
       ? rejectOnAbort(settleRequest(config), config.signal as AbortSignal)
       : settleRequest(config);

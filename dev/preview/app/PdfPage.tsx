@@ -1,12 +1,14 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { memo, useEffect, useRef } from 'react';
 
-const CANVAS_WIDTH = 1200;
+/** Twice the displayed resolution stays sharp when zoomed; more would alias when not. */
+const OVERSAMPLING_FACTOR = 2;
 const A4_ASPECT_RATIO = 210 / 297;
 
 async function renderCanvas(pdf: PDFDocumentProxy, pageNumber: number) {
   const page = await pdf.getPage(pageNumber);
-  const viewport = page.getViewport({ scale: CANVAS_WIDTH / page.getViewport({ scale: 1 }).width });
+  const width = innerWidth * devicePixelRatio * OVERSAMPLING_FACTOR;
+  const viewport = page.getViewport({ scale: width / page.getViewport({ scale: 1 }).width });
   const canvas = Object.assign(document.createElement('canvas'), {
     width: viewport.width,
     height: viewport.height,
