@@ -100,6 +100,14 @@ describe('a pressed notification', () => {
     expect(await screen.findByText('DS-2024-0117')).toBeOnTheScreen();
   });
 
+  it('opens its report', async () => {
+    const { phone } = await renderApp();
+
+    phone.setState({ pendingPress: { channel: 'reports', systemId: 'S-100', reportId: 'R-1' } });
+
+    expect(await screen.findByText('Clean the injection valve')).toBeOnTheScreen();
+  });
+
   it('returns from another screen to Monitoring for a summary', async () => {
     const { phone } = await renderApp({
       phoneState: { pendingPress: { channel: 'alarms', systemId: 'S-100' } },
