@@ -21,6 +21,11 @@ textarea {
   outline: 0;
 }
 
+/* A multiline TextInput grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* react-native-safe-area-context measures this element's env() padding, which is 0 in a frame. */
 body > div[style*='safe-area-inset'] {
   padding: var(--top-inset) 0 var(--bottom-inset) !important;
