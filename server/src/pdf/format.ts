@@ -1,7 +1,6 @@
+import { findDecimalCount, roundValue } from '../decimals.js';
 import type { Limits } from '../modules/systems/schemas.js';
 import { getPointStatus } from '../modules/systems/status.js';
-
-const MAX_DECIMAL_PLACES = 15;
 
 export function formatDateTime(timestamp: string | Date, timeZone: string): string {
   return new Date(timestamp).toLocaleString('en-GB', {
@@ -22,11 +21,10 @@ export function formatDecimal(
   decimalPlaces: number,
   isAccurate: (roundedValue: number) => boolean,
 ): string {
-  for (let count = decimalPlaces; count <= MAX_DECIMAL_PLACES; count++) {
-    const roundedValue = Number(value.toFixed(count));
-    if (isAccurate(roundedValue)) return roundedValue.toFixed(count);
-  }
-  return String(value);
+  const decimalCount = findDecimalCount(decimalPlaces, count =>
+    isAccurate(roundValue(value, count)),
+  );
+  return roundValue(value, decimalCount).toFixed(decimalCount);
 }
 
 export function formatExactValue(value: number, decimalPlaces: number): string {

@@ -1,19 +1,5 @@
+import { findDecimalCount, roundValue } from '../../decimals.js';
 import type { LimitViolation } from '../systems/status.js';
-
-const MAX_DECIMAL_COUNT = 20;
-
-function roundValue(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
-}
-
-function findDecimalCount(
-  minCount: number,
-  isSufficient: (decimalCount: number) => boolean,
-): number {
-  let decimalCount = minCount;
-  while (decimalCount < MAX_DECIMAL_COUNT && !isSufficient(decimalCount)) decimalCount += 1;
-  return decimalCount;
-}
 
 function countDecimals(value: number): number {
   return findDecimalCount(0, decimalCount => roundValue(value, decimalCount) === value);

@@ -6,9 +6,8 @@ import { equalsAny } from '../../database/unnest.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
 import type { StoredFile } from '../../storage/staging.js';
 import { appendEvents } from '../events/append.js';
-import { lockSystem } from '../systems/access.js';
+import { lockSystem, requireSystemIncludingArchived } from '../systems/access.js';
 import type { DocumentFields, SystemDocument } from './schemas.js';
-import { requireSystemIncludingArchived } from './systemLookup.js';
 
 type DocumentInput = DocumentFields & StoredFile & { id: string };
 

@@ -1,7 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { createEventReader } from '../../testing/eventReader.js';
 import { createSignedInUser } from '../../testing/organizationFactory.js';
-import { createReportFixture, uploadPhoto } from '../../testing/recordFactory.js';
+import {
+  createReportFixture,
+  submitWithFindings,
+  uploadPhoto,
+} from '../../testing/recordFactory.js';
 import { startTestServer } from '../../testing/testServer.js';
 
 const server = await startTestServer();

@@ -22,6 +22,16 @@ export async function requireSystem(
   return system;
 }
 
+/** Throws a 404 for an unknown or foreign system. */
+export async function requireSystemIncludingArchived(
+  transaction: TenantTransaction,
+  systemId: string,
+): Promise<SystemRow> {
+  const [system] = await transaction.select().from(systems).where(eq(systems.id, systemId));
+  if (!system) throw createNotFoundError('system', systemId);
+  return system;
+}
+
 /** Like `requireSystem`, and locks the row. The lock mode does not block foreign key checks. */
 export async function lockSystem(
   transaction: TenantTransaction,
