@@ -2,12 +2,15 @@ import { listEntries } from '../../database/outboxRepository';
 import { listReportIds } from '../../database/reportRepository';
 import type { FileSystem } from '../../device/fileSystem';
 import type { PhotoIdentity } from '../../networking/api';
-import { ApiError } from '../../networking/errors';
+import { ApiError, ConnectionError } from '../../networking/errors';
 import type { PhotoSize } from '../../networking/generated/api';
 import { assertFreeSpace } from '../../utils/files';
 import type { SessionContext } from '../session/sessionContext';
 import type { UserDirectories } from '../session/userDirectories';
+import { listDraftPhotos } from './draftRecords';
 
+const getDraftDirectory = (directories: UserDirectories) =>
+  `${directories.persistent}/draft-photos`;
 const getQueueDirectory = (directories: UserDirectories) =>
   `${directories.persistent}/queued-photos`;
 const getThumbnailDirectory = (directories: UserDirectories) =>
@@ -16,10 +19,32 @@ const getThumbnailDirectory = (directories: UserDirectories) =>
 /** An uploaded photo keeps its thumbnail for offline use; the OS may reclaim its original. */
 export function getPhotoPaths(directories: UserDirectories, { id, reportId }: PhotoIdentity) {
   return {
+    draft: `${getDraftDirectory(directories)}/${id}.jpg`,
     queued: `${getQueueDirectory(directories)}/${id}.jpg`,
     thumbnail: `${getThumbnailDirectory(directories)}/${reportId}/${id}.jpg`,
     original: `${directories.cache}/photos/${reportId}/${id}.jpg`,
   };
+}
+
+async function findStoredPath(fileSystem: FileSystem, paths: string[]): Promise<string | null> {
+  for (const path of paths) {
+    if ((await fileSystem.getFileSize(path)) !== null) return path;
+  }
+  return null;
+}
+
+/** Concurrent calls share one transfer, so that none replaces a file that is being displayed. */
+function downloadPhotoFile(context: SessionContext, photo: PhotoIdentity, size: PhotoSize) {
+  const destinationPath = getPhotoPaths(context.directories, photo)[size];
+  return context.queries.client.fetchQuery({
+    queryKey: ['photoDownload', destinationPath],
+    queryFn: async () => {
+      await assertFreeSpace(context.device.fileSystem, 0);
+      await context.api.downloadPhoto(photo, size, { destinationPath });
+      return destinationPath;
+    },
+    gcTime: 0,
+  });
 }
 
 /** Resolves with the path of a file of at least `size`, which is downloaded if none is stored. */
@@ -28,12 +53,23 @@ export async function loadPhotoFile(
   photo: PhotoIdentity,
   size: PhotoSize,
 ): Promise<string> {
+  const { fileSystem } = context.device;
   const paths = getPhotoPaths(context.directories, photo);
-  for (const path of [paths[size], paths.queued, paths.original]) {
-    if ((await context.device.fileSystem.getFileSize(path)) !== null) return path;
+  const storedPath = await findStoredPath(fileSystem, [paths.draft, paths.queued, paths[size]]);
+  if (storedPath) return storedPath;
+  try {
+    if (!context.connection.isOnline()) {
+      throw new ConnectionError(
+        `${size} of photo "${photo.id}" is not stored, and the app is offline`,
+      );
+    }
+    return await downloadPhotoFile(context, photo, size);
+  } catch (error) {
+    // An original replaces a thumbnail only as a fallback, because decoding it costs far more.
+    const originalPath = await findStoredPath(fileSystem, [paths.original]);
+    if (originalPath) return originalPath;
+    throw error;
   }
-  await context.api.downloadPhoto(photo, size, { destinationPath: paths[size] });
-  return paths[size];
 }
 
 /** Skips the thumbnails that are already stored, and the photos that were removed meanwhile. */
@@ -45,26 +81,20 @@ export async function downloadThumbnails(
   for (const photo of photos) {
     const destinationPath = getPhotoPaths(context.directories, photo).thumbnail;
     if ((await fileSystem.getFileSize(destinationPath)) !== null) continue;
-    await assertFreeSpace(fileSystem, 0);
-    await context.api
-      .downloadPhoto(photo, 'thumbnail', { destinationPath })
-      .catch((error: unknown) => {
-        if (!(error instanceof ApiError && error.status === 404)) throw error;
-      });
+    await downloadPhotoFile(context, photo, 'thumbnail').catch((error: unknown) => {
+      if (!(error instanceof ApiError && error.status === 404)) throw error;
+    });
   }
 }
 
-async function deleteOtherEntries(
-  fileSystem: FileSystem,
-  directory: string,
-  keptNames: Set<string>,
-) {
+async function deleteOtherEntries(fileSystem: FileSystem, directory: string, keptNames: string[]) {
+  const keptNameSet = new Set(keptNames);
   for (const name of await fileSystem.listDirectory(directory)) {
-    if (!keptNames.has(name)) await fileSystem.deletePath(`${directory}/${name}`);
+    if (!keptNameSet.has(name)) await fileSystem.deletePath(`${directory}/${name}`);
   }
 }
 
-/** Runs in a transaction, because a photo's file is queued in the transaction of its entry. */
+/** Runs in a transaction, because a photo's file is moved in the transaction that records it. */
 export function deleteUnreferencedPhotoFiles({
   database,
   device,
@@ -74,16 +104,10 @@ export function deleteUnreferencedPhotoFiles({
     const queuedNames = (await listEntries(transaction)).flatMap(({ operation }) =>
       operation.type === 'addPhoto' ? `${operation.photoId}.jpg` : [],
     );
+    const draftNames = (await listDraftPhotos(transaction)).map(({ id }) => `${id}.jpg`);
     const reportIds = await listReportIds(transaction);
-    await deleteOtherEntries(
-      device.fileSystem,
-      getQueueDirectory(directories),
-      new Set(queuedNames),
-    );
-    await deleteOtherEntries(
-      device.fileSystem,
-      getThumbnailDirectory(directories),
-      new Set(reportIds),
-    );
+    await deleteOtherEntries(device.fileSystem, getDraftDirectory(directories), draftNames);
+    await deleteOtherEntries(device.fileSystem, getQueueDirectory(directories), queuedNames);
+    await deleteOtherEntries(device.fileSystem, getThumbnailDirectory(directories), reportIds);
   });
 }
