@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useSession } from '../../hooks/useSession';
+import type { SystemDocument } from '../../networking/generated/api';
+import { classifyFileError, type FileFailure } from '../../services/documents/fileFailure';
+
+type DocumentFile =
+  | { status: 'loading'; progress: number }
+  | { status: 'loaded'; path: string }
+  | { status: FileFailure };
+
+const LOADING: DocumentFile = { status: 'loading', progress: 0 };
+
+/** Loads one version of a document. The caller remounts when `attachmentRef` changes. */
+export function useDocumentFile(document: SystemDocument) {
+  const session = useSession();
+  const [file, setFile] = useState(LOADING);
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  function reloadFile() {
+    setFile(LOADING);
+    setAttemptCount(count => count + 1);
+  }
+
+  const loadFile = useEffectEvent(async (signal: AbortSignal): Promise<DocumentFile> => {
+    try {
+      const onProgress = (progress: number) => setFile({ status: 'loading', progress });
+      const path = await session.documents.loadDocument(document, { signal, onProgress });
+      return { status: 'loaded', path };
+    } catch (error) {
+      return signal.aborted ? LOADING : { status: await classifyFileError(session, error) };
+    }
+  });
+  useEffect(() => {
+    const controller = new AbortController();
+    void loadFile(controller.signal).then(result => {
+      if (!controller.signal.aborted) setFile(result);
+    });
+    return () => controller.abort();
+  }, [attemptCount]);
+
+  const isWaitingForConnection = file.status === 'offline';
+  useEffect(() => {
+    if (isWaitingForConnection) return session.connection.store.subscribe(reloadFile);
+  }, [isWaitingForConnection, session]);
+
+  return { file, reloadFile };
+}
