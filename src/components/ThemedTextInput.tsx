@@ -27,7 +27,12 @@ export function ThemedTextInput({ style, onFocus, onBlur, ...inputProps }: Theme
         setIsFocused(false);
         onBlur?.(event);
       }}
-      style={[styles.input, isFocused && styles.focused, style]}
+      style={[
+        styles.input,
+        inputProps.multiline && styles.multiline,
+        isFocused && styles.focused,
+        style,
+      ]}
       {...inputProps}
     />
   );
@@ -36,7 +41,8 @@ export function ThemedTextInput({ style, onFocus, onBlur, ...inputProps }: Theme
 const createStyles = ({ colors, spacing, radius }: Theme) =>
   StyleSheet.create({
     input: {
-      ...TYPOGRAPHY.body,
+      fontFamily: TYPOGRAPHY.body.fontFamily,
+      fontSize: TYPOGRAPHY.body.fontSize,
       minHeight: MIN_TOUCH_SIZE,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,
@@ -47,6 +53,8 @@ const createStyles = ({ colors, spacing, radius }: Theme) =>
       color: colors.onSurface,
       includeFontPadding: false,
     },
+    // iOS misaligns the text of a single-line input that has a `lineHeight`.
+    multiline: { lineHeight: TYPOGRAPHY.body.lineHeight },
     focused: {
       borderColor: colors.primary,
       outlineColor: colors.primaryContainer,

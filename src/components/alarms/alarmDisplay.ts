@@ -26,8 +26,8 @@ export function describeAlarmExtreme({
   decimalPlaces,
 }: Alarm): string {
   return direction === 'above'
-    ? `high ${formatMeasurement(extremeValue, { decimalPlaces, alarmHigh: limitValue })}`
-    : `low ${formatMeasurement(extremeValue, { decimalPlaces, alarmLow: limitValue })}`;
+    ? `high\u00A0${formatMeasurement(extremeValue, { decimalPlaces, alarmHigh: limitValue })}`
+    : `low\u00A0${formatMeasurement(extremeValue, { decimalPlaces, alarmLow: limitValue })}`;
 }
 
 export function getAlarmTitle(alarm: Alarm, hasPointName: boolean): string {

@@ -12,8 +12,14 @@ import { useScreenRefresh } from '../../hooks/useScreenRefresh';
 import { useScrollContentStyle } from '../../hooks/useScrollContentStyle';
 import type { SystemSummary } from '../../networking/generated/api';
 import { EmptyState } from '../EmptyState';
+import { getRowKey } from '../listKeys';
 import { PullToRefresh } from '../PullToRefresh';
-import { createSystemIndex, selectSystems, type SystemCriteria } from './systemIndex';
+import {
+  canShareIndex,
+  createSystemIndex,
+  selectSystems,
+  type SystemCriteria,
+} from './systemIndex';
 
 /** Assumed until the list reports its visible rows, so that the first refresh starts at once. */
 const INITIAL_VISIBLE_INDEXES = [0, 1, 2];
@@ -41,8 +47,15 @@ interface SystemListProps extends SystemRowsProps {
 export function SystemList({ systems, criteria, onClearCriteria, ...rowsProps }: SystemListProps) {
   const { refreshScreen, isRefreshing } = useScreenRefresh();
   const appliedCriteria = useDeferredValue(criteria);
-  const index = useMemo(() => createSystemIndex(systems), [systems]);
-  const matches = useMemo(() => selectSystems(index, appliedCriteria), [index, appliedCriteria]);
+  const [indexedSystems, setIndexedSystems] = useState(systems);
+  if (!canShareIndex(indexedSystems, systems)) {
+    setIndexedSystems(systems);
+  }
+  const index = useMemo(() => createSystemIndex(indexedSystems), [indexedSystems]);
+  const matches = useMemo(
+    () => selectSystems(systems, index, appliedCriteria),
+    [systems, index, appliedCriteria],
+  );
 
   if (systems.length === 0) {
     return (
@@ -71,14 +84,6 @@ export function SystemList({ systems, criteria, onClearCriteria, ...rowsProps }:
   }
   // The key starts the results of new criteria at the top.
   return <SystemRows key={JSON.stringify(appliedCriteria)} systems={matches} {...rowsProps} />;
-}
-
-/**
- * FlashList holds its first visible key in position when rows are reordered. A constant key for
- * row 0 therefore keeps a list that is at the top there, where a new alarm appears.
- */
-function getRowKey(system: SystemSummary, index: number): string {
-  return index === 0 ? '#first' : system.id;
 }
 
 function SystemRows({ systems, isOutdated, RowComponent, header }: SystemRowsProps) {

@@ -1,4 +1,4 @@
-import { createSystemIndex, selectSystems } from './systemIndex';
+import { canShareIndex, createSystemIndex, selectSystems } from './systemIndex';
 
 const SYSTEMS = [
   { id: '1', name: 'Tower 10', serialNumber: 'DS-2024-0117', status: 'ok' },
@@ -10,7 +10,7 @@ const SYSTEMS = [
 
 function selectNames(criteria) {
   const defaults = { searchText: '', status: 'all', sortOrder: 'name' };
-  return selectSystems(createSystemIndex(SYSTEMS), { ...defaults, ...criteria }).map(
+  return selectSystems(SYSTEMS, createSystemIndex(SYSTEMS), { ...defaults, ...criteria }).map(
     system => system.name,
   );
 }
@@ -53,4 +53,14 @@ it('sorts by worst status, then by name', () => {
     'tower 2',
     'Tower 10',
   ]);
+});
+
+it.each([
+  [{ status: 'alarm' }, true],
+  [{ name: 'Tower 11' }, false],
+  [{ serialNumber: 'D1' }, false],
+])('after the change %j, reuses the index: %p', (change, expected) => {
+  expect(canShareIndex(SYSTEMS, [{ ...SYSTEMS[0], ...change }, ...SYSTEMS.slice(1)])).toBe(
+    expected,
+  );
 });

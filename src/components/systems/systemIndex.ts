@@ -17,7 +17,7 @@ export const DEFAULT_CRITERIA: SystemCriteria = {
 };
 
 interface IndexEntry {
-  system: SystemSummary;
+  systemIndex: number;
   name: string;
   serialNumber: string;
   sortKey: string;
@@ -27,20 +27,40 @@ function normalizeSerialNumber(text: string): string {
   return normalizeText(text).replace(/[\s./_-]/g, '');
 }
 
-/** Normalizes and sorts by name once per response, so that a keystroke costs only a linear scan. */
+/** Normalizes and sorts by name in advance, so that a keystroke costs only a linear scan. */
 export function createSystemIndex(systems: readonly SystemSummary[]): IndexEntry[] {
   return systems
-    .map(system => {
+    .map((system, systemIndex) => {
       const name = normalizeText(system.name);
       const serialNumber = normalizeSerialNumber(system.serialNumber);
       // The id keeps systems of the same name in the same order across refreshes.
-      return { system, name, serialNumber, sortKey: `${getNaturalSortKey(name)}\n${system.id}` };
+      return {
+        systemIndex,
+        name,
+        serialNumber,
+        sortKey: `${getNaturalSortKey(name)}\n${system.id}`,
+      };
     })
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
 }
 
+/** Whether one index serves both lists, as it does when a refresh changes only statuses. */
+export function canShareIndex(
+  first: readonly SystemSummary[],
+  second: readonly SystemSummary[],
+): boolean {
+  return (
+    first.length === second.length &&
+    first.every(({ id, name, serialNumber }, index) => {
+      const other = second[index];
+      return id === other?.id && name === other.name && serialNumber === other.serialNumber;
+    })
+  );
+}
+
 /** A name matches the search words in any order; a serial number matches without its separators. */
 export function selectSystems(
+  systems: readonly SystemSummary[],
   index: readonly IndexEntry[],
   { searchText, status, sortOrder }: SystemCriteria,
 ): SystemSummary[] {
@@ -50,12 +70,13 @@ export function selectSystems(
     words.every(word => entry.name.includes(word)) ||
     (serialNumber !== '' && entry.serialNumber.includes(serialNumber));
 
-  const systems = index
-    .filter(entry => (status === 'all' || entry.system.status === status) && matchesSearch(entry))
-    .map(entry => entry.system);
+  const matches = index
+    .filter(matchesSearch)
+    .flatMap(entry => systems[entry.systemIndex] ?? [])
+    .filter(system => status === 'all' || system.status === status);
   return sortOrder === 'name'
-    ? systems
-    : STATUSES_WORST_FIRST.flatMap(group => systems.filter(system => system.status === group));
+    ? matches
+    : STATUSES_WORST_FIRST.flatMap(group => matches.filter(system => system.status === group));
 }
 
 export function countSystemsByStatus(

@@ -28,11 +28,11 @@ function describeViolation(point: MeasuringPoint): string | null {
   const [low, high] =
     point.status === 'alarm' ? [point.alarmLow, point.alarmHigh] : [point.warnLow, point.warnHigh];
   const [direction, limit] = low !== null && value < low ? ['below', low] : ['above', high];
-  const valueText = appendUnit(
-    formatMeasurement(value, point),
-    getDisplayUnit(point.name, point.unit),
-  );
-  return limit === null ? null : `${point.name} ${valueText} is ${direction} ${formatLimit(limit)}`;
+  const unit = getDisplayUnit(point.name, point.unit);
+  const valueText = appendUnit(formatMeasurement(value, point), unit);
+  return limit === null
+    ? null
+    : `${point.name} ${valueText} is ${direction} ${appendUnit(formatLimit(limit), unit)}`;
 }
 
 function getAlarmHeadline({ system, points, alarms, nowMs }: HeadlineInput): SystemHeadline | null {
