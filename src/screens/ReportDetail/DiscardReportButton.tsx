@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { IconButton } from '../../components/IconButton';
 import { useSnackbar } from '../../components/Snackbar';
+import { useDraftPhotos } from '../../hooks/useDraftPhotos';
 import { useSaveFailureSnackbar } from '../../hooks/useSaveFailureSnackbar';
 import { useCurrentUser, useSession } from '../../hooks/useSession';
 import type { LocalReport } from '../../services/outbox/overlay';
@@ -18,12 +18,12 @@ export function DiscardReportButton({ report }: { report: LocalReport }) {
   const user = useCurrentUser();
   const showSnackbar = useSnackbar();
   const showSaveFailure = useSaveFailureSnackbar();
+  const draftPhotos = useDraftPhotos(report.id);
   const [isConfirming, setIsConfirming] = useState(false);
   if (report.createdByUserId !== user.id) return null;
 
   function requestDiscard() {
-    Keyboard.dismiss();
-    if (canDeleteReport(report, user)) setIsConfirming(true);
+    if (canDeleteReport(report, user) && !draftPhotos?.length) setIsConfirming(true);
     else showSnackbar(NOT_EMPTY_MESSAGE);
   }
 

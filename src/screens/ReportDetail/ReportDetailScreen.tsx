@@ -1,7 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Notice } from '../../components/Notice';
 import { OfflineNotice } from '../../components/OfflineNotice';
@@ -10,6 +11,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { REPORT_TYPE_APPEARANCE } from '../../components/reports/reportAppearance';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useReport } from '../../hooks/useReports';
 import { useCurrentUser, useSession } from '../../hooks/useSession';
 import { canEditReport } from '../../services/outbox/reportRules';
@@ -30,7 +32,7 @@ export function ReportDetailScreen({ route }: StaticScreenProps<RouteParameters>
 function ReportDetail({ reportId }: RouteParameters) {
   const { reportEditor } = useSession();
   const user = useCurrentUser();
-  const query = useReport(reportId, { isLive: true });
+  const query = useReport(reportId);
   const report = query.state === 'ready' ? query.data : undefined;
   const isEditable = report !== undefined && canEditReport(report, user);
   const [draft] = useState(() =>
@@ -39,11 +41,14 @@ function ReportDetail({ reportId }: RouteParameters) {
     ),
   );
   const { requestSubmit, errorMessage, sheetProps } = useSubmitRequest(report, draft);
+  // Above the keyboard, a small phone has no room for the action bar and the notices.
+  const isTyping = useIsKeyboardVisible();
+  const hasActions = isEditable && !isTyping;
 
   return (
     <ScreenLayout
       actionBar={
-        isEditable && (
+        hasActions && (
           <>
             <AddPhotoButton report={report} />
             <Button label="Submit" onPress={() => void requestSubmit()} style={styles.action} />
@@ -52,17 +57,28 @@ function ReportDetail({ reportId }: RouteParameters) {
       }>
       <NavigationHeader
         title={report ? `${REPORT_TYPE_APPEARANCE[report.type].label} report` : 'Report'}
-        actions={isEditable && <DiscardReportButton report={report} />}
+        actions={
+          isTyping ? (
+            <IconButton
+              icon="check"
+              label="Done"
+              color="primary"
+              onPress={() => Keyboard.dismiss()}
+            />
+          ) : (
+            isEditable && <DiscardReportButton report={report} />
+          )
+        }
       />
       {report?.isSubmitQueued ? (
         <QueuedSubmitNotice report={report} />
       ) : (
-        <OfflineNotice query={query} />
+        !isTyping && <OfflineNotice query={query} />
       )}
       <QueryContent query={query} subject="this report" skeleton={<ReportSkeleton />}>
         {data => <ReportBody report={data} draft={draft} isEditable={isEditable} />}
       </QueryContent>
-      {isEditable && errorMessage !== null && (
+      {hasActions && errorMessage !== null && (
         <Notice
           icon="circle-exclamation"
           tone="alarm"

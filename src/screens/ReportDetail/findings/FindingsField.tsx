@@ -77,13 +77,11 @@ export function FindingsField({
 
 const createStyles = ({ colors, spacing }: Theme) =>
   StyleSheet.create({
-    card: { padding: 0, borderWidth: 1, borderColor: colors.outline },
+    card: { padding: 0, paddingTop: spacing.md, borderWidth: 1, borderColor: colors.outline },
     focused: { borderColor: colors.primary },
     invalid: { borderColor: colors.alarm },
     input: {
-      minHeight: 64,
-      paddingTop: spacing.lg,
-      paddingBottom: spacing.xs,
+      paddingVertical: spacing.xs,
       paddingRight: 36,
       borderWidth: 0,
       outlineWidth: 0,

@@ -73,7 +73,7 @@ function ReferenceForm({ reportId, measurement }: { reportId: string; measuremen
     const [value] = candidates;
     if (value === undefined) setError({ message: 'Enter one number, such as 7.25 or 7,25' });
     else if (candidates.length === 1) saveValue(value);
-    else setError({ message: 'This can be read in two ways. Which do you mean?', candidates });
+    else setError({ message: 'Which of these do you mean?', candidates });
   }
 
   const candidateButtons = error?.candidates?.map(value => ({

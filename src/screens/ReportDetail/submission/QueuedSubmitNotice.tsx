@@ -7,8 +7,8 @@ import type { LocalReport } from '../../../services/outbox/overlay';
 import { SPACING } from '../../../theme/scales';
 
 function describeDelay({ unsentEntries }: LocalReport, isOnline: boolean): string {
-  if (unsentEntries.some(hasFailed)) return 'Will be submitted once the problem below is solved';
-  return isOnline ? 'Submitting…' : 'Will be submitted when you are back online';
+  if (unsentEntries.some(hasFailed)) return 'Submits once the problem below is solved';
+  return isOnline ? 'Submitting…' : 'Submits when you are back online';
 }
 
 export function QueuedSubmitNotice({ report }: { report: LocalReport }) {

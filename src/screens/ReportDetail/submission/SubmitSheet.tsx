@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { BottomSheet, useCloseSheet, type BottomSheetProps } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { StatusLine } from '../../../components/reports/StatusLine';
+import { useDraftPhotos } from '../../../hooks/useDraftPhotos';
 import { useSaveFailureSnackbar } from '../../../hooks/useSaveFailureSnackbar';
 import { useSession } from '../../../hooks/useSession';
 import type { LocalReport } from '../../../services/outbox/overlay';
 import { TimeField } from '../TimeField';
-import { getDefaultArrivalTime, listSubmitWarnings } from './submitRules';
+import { getDefaultArrivalTime, listSubmitNotes } from './submitRules';
 
 interface SubmitSheetProps extends Pick<BottomSheetProps, 'isVisible' | 'onClose'> {
   report: LocalReport;
@@ -27,6 +28,7 @@ function SubmitForm({ report }: { report: LocalReport }) {
   const { clock, reportEditor } = useSession();
   const closeSheet = useCloseSheet();
   const showSaveFailure = useSaveFailureSnackbar();
+  const draftPhotoCount = useDraftPhotos(report.id)?.length ?? 0;
   const [nowMs] = useState(clock.getTime);
   const [arrivalMs, setArrivalMs] = useState(getDefaultArrivalTime(report.firstEditedAt, nowMs));
   const [finishMs, setFinishMs] = useState(nowMs);
@@ -49,8 +51,8 @@ function SubmitForm({ report }: { report: LocalReport }) {
         maxTimeMs={nowMs}
         onChange={setFinishMs}
       />
-      {listSubmitWarnings(report, finishMs - arrivalMs).map(warning => (
-        <StatusLine key={warning} icon="triangle-exclamation" color="warning" text={warning} />
+      {listSubmitNotes(report, finishMs - arrivalMs, draftPhotoCount).map(note => (
+        <StatusLine key={note.text} {...note} />
       ))}
       <Button label="Submit report" onPress={() => closeSheet(submitReport)} />
       <Button label="Cancel" variant="neutral" onPress={closeSheet} />

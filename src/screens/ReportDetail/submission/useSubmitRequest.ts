@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import type { LocalReport } from '../../../services/outbox/overlay';
 import { hasUnsavedText, type FindingsDraft } from '../findings/findingsDraft';
@@ -14,7 +13,6 @@ export function useSubmitRequest(report: LocalReport | undefined, draft: Finding
 
   async function requestSubmit() {
     if (!report) return;
-    Keyboard.dismiss();
     const findings = draft.store.getState().text ?? report.findings;
     await draft.saveText();
     const error = getSubmitError({ ...report, findings }, hasUnsavedText(draft.store.getState()));
