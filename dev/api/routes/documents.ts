@@ -5,7 +5,7 @@ import { composeDatasheetPage } from '../../demo/documents/datasheet';
 import type { SessionEnvironment } from '../authentication';
 import type { InMemoryData } from '../data';
 import { readDocumentFile } from '../files';
-import { createFileResponse, findById } from '../http';
+import { createFileResponse, createHttpError, findById } from '../http';
 
 export function createDocumentRoutes(data: InMemoryData) {
   return new Hono<SessionEnvironment>()
@@ -20,6 +20,14 @@ export function createDocumentRoutes(data: InMemoryData) {
         'document',
         context.req.param('id'),
       );
+      const { attachmentRef = document.attachmentRef } = context.req.query();
+      if (attachmentRef !== document.attachmentRef) {
+        throw createHttpError(
+          409,
+          'document_replaced',
+          `attachmentRef "${attachmentRef}" was replaced`,
+        );
+      }
       const bytes = await readDocumentFile(data, document);
       return createFileResponse(bytes, document.mimeType, document.attachmentRef);
     })

@@ -71,6 +71,20 @@ it.each([
   expect(contentDisposition.parse(header).parameters.filename).toBe(expectedFileName);
 });
 
+it('sends a file for its current attachmentRef, and 409 for a replaced one', async () => {
+  const { viewerClient, putDocument } = await createDocumentFixture();
+  const getFile = ({ body }) =>
+    viewerClient.get(`/documents/D-1/file?attachmentRef=${body.attachmentRef}`);
+  const firstUpload = await putDocument('D-1');
+  const secondUpload = await putDocument('D-1');
+
+  expect((await getFile(secondUpload)).status).toBe(200);
+  expect(await getFile(firstUpload)).toMatchObject({
+    status: 409,
+    body: { code: 'document_replaced' },
+  });
+});
+
 it('changes attachmentRef when the file is replaced', async () => {
   const { platformClient, putDocument } = await createDocumentFixture();
   const original = await putDocument('D-1');

@@ -1,4 +1,5 @@
 import type { Context } from 'hono';
+import { ApiError } from '../../http/errors.js';
 import { createFileHeaders, sendStoredFile } from '../../http/fileResponse.js';
 import { createRouter, type RouterEnvironment } from '../../http/router.js';
 import { parseInput } from '../../http/validation.js';
@@ -20,10 +21,21 @@ import { deleteDocument, getDocument, listDocuments, putDocument } from './servi
 import { receivePdfUpload } from './upload.js';
 
 export function createDocumentsRouter(storage: FileStorage, renderPdf: PdfRenderer) {
-  async function sendDocumentFile(context: Context<RouterEnvironment>, { id }: { id: string }) {
+  async function sendDocumentFile(
+    context: Context<RouterEnvironment>,
+    { id }: { id: string },
+    { attachmentRef }: { attachmentRef?: string },
+  ) {
     const document = await context.var.tenant.runTransaction(transaction =>
       getDocument(transaction, id),
     );
+    if (attachmentRef !== undefined && attachmentRef !== document.attachmentRef) {
+      throw new ApiError(
+        409,
+        'document_replaced',
+        `document "${id}" has attachmentRef "${document.attachmentRef}", expected "${attachmentRef}"`,
+      );
+    }
     return sendStoredFile(context, storage, { ...document, mediaType: document.mimeType });
   }
 
@@ -36,9 +48,11 @@ export function createDocumentsRouter(storage: FileStorage, renderPdf: PdfRender
       });
       return context.json({ items }, 200);
     })
-    .openapi(getDocumentFileRoute, context => sendDocumentFile(context, context.req.valid('param')))
+    .openapi(getDocumentFileRoute, context =>
+      sendDocumentFile(context, context.req.valid('param'), context.req.valid('query')),
+    )
     .openapi(getPlatformDocumentFileRoute, context =>
-      sendDocumentFile(context, context.req.valid('param')),
+      sendDocumentFile(context, context.req.valid('param'), context.req.valid('query')),
     )
     .openapi(getDatasheetRoute, async context => {
       const datasheet = await context.var.tenant.runTransaction(transaction =>

@@ -8,7 +8,12 @@ import {
   platformOperation,
 } from '../../http/contract.js';
 import { idParametersSchema } from '../../http/schemas.js';
-import { documentFieldsSchema, documentListSchema, documentSchema } from './schemas.js';
+import {
+  documentFieldsSchema,
+  documentFileQuerySchema,
+  documentListSchema,
+  documentSchema,
+} from './schemas.js';
 
 export const listDocumentsRoute = createRoute({
   ...appOperation,
@@ -26,7 +31,7 @@ export const getDocumentFileRoute = createRoute({
   path: '/documents/{id}/file',
   operationId: 'getDocumentFile',
   summary: 'Download a document',
-  request: { params: idParametersSchema },
+  request: { params: idParametersSchema, query: documentFileQuerySchema },
   responses: { 200: describeFile('application/pdf', 'The file'), ...errorResponses },
 });
 

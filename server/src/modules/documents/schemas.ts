@@ -18,6 +18,13 @@ export const documentSchema = z
   })
   .openapi('SystemDocument');
 
+export const documentFileQuerySchema = z.object({
+  attachmentRef: z
+    .string()
+    .optional()
+    .describe('The expected version. If the file has been replaced since, the response is 409.'),
+});
+
 export const documentListSchema = createListSchema(documentSchema).openapi('DocumentList');
 
 export const documentFieldsSchema = z.object({
