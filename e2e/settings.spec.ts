@@ -36,8 +36,10 @@ test('acceptance check 12: signing out removes local data and downloads, and the
   await app.getByText('Main pool').click();
   await app.getByRole('tab', { name: 'Documents' }).click();
   await app.getByText('Operating manual').click();
-  await app.getByRole('button', { name: 'Download' }).click();
-  await expect.poll(listFilePaths).toContainEqual(expect.stringMatching(/\.pdf$/));
+  await app.getByRole('button', { name: 'Download', exact: true }).click();
+  await expect
+    .poll(listFilePaths)
+    .toContainEqual(expect.stringMatching(/^(?!.*\/cache\/).*\.pdf$/));
   await phone.relaunchApp();
 
   await app.getByRole('tab', { name: 'Settings' }).click();
