@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { useDraftPhotos } from '../../hooks/useDraftPhotos';
 import { useUnsentWork } from '../../hooks/useReports';
 import { useServices } from '../../hooks/useServices';
 import { describeSignOutLoss } from './settingsText';
@@ -10,7 +11,10 @@ export function SignOutRow() {
   const { sessionManager } = useServices();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const unsentWork = useUnsentWork();
-  const lossWarning = unsentWork && describeSignOutLoss(unsentWork);
+  const draftCount = useDraftPhotos()?.length ?? 0;
+  const lossWarning =
+    unsentWork &&
+    describeSignOutLoss({ ...unsentWork, photoCount: unsentWork.photoCount + draftCount });
   return (
     <>
       <ListRow

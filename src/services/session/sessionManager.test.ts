@@ -13,6 +13,7 @@ import {
   readStoredReport,
 } from '../../../dev/testing/storedData';
 import { waitUntil } from '../../../dev/testing/waitUntil';
+import { listDraftPhotos, updateDraftPhotos } from '../photos/draftRecords';
 import { getSystemListResource } from '../resources/systemResources';
 
 const getUploadedPhotos = server => server.data.reports.find(({ id }) => id === 'R-1').photos;
@@ -119,6 +120,19 @@ describe('signIn with an open session', () => {
 
     expect(app.server.data.sessions).not.toContain(previousServerSession);
     await waitUntil(() => expect(getUploadedPhotos(app.server)).toHaveLength(2));
+  });
+
+  it("keeps the previous user's photos that are not attached yet", async () => {
+    const app = await startSyncedServices();
+    const draft = { id: 'draft', reportId: 'R-1' };
+    await app.session.database.runTransaction(transaction =>
+      updateDraftPhotos(transaction, () => [draft]),
+    );
+
+    await signInAs(app, DEMO_LOGINS.viewer);
+
+    const { database } = await signInAs(app, DEMO_LOGINS.technician);
+    expect(await database.runTransaction(listDraftPhotos)).toEqual([draft]);
   });
 
   it("registers the same user's notifications for the new session", async () => {

@@ -11,7 +11,7 @@ import {
 } from './credentialStorage';
 import { openSession, type Session, type SessionOptions } from './session';
 import { classifySignInError, requestCredentials, type SignInFailure } from './signIn';
-import { countUnsentEntries, deleteOtherUsersData, getUserKey } from './userDirectories';
+import { countUnsentWork, deleteOtherUsersData, getUserKey } from './userDirectories';
 
 /** Sign out must not wait long for an unreachable server. */
 const REVOCATION_TIMEOUT_MS = 4000;
@@ -119,7 +119,7 @@ export function createSessionManager(options: SessionManagerOptions) {
     setState({ phase: 'loading' });
     await session.closeSession('expired');
     const expiredSession = {
-      unsentCount: await countUnsentEntries(device, session.directories).catch(() => 0),
+      unsentCount: await countUnsentWork(device, session.directories).catch(() => 0),
     };
     await runCleanupSteps([
       () => credentialStorage.saveExpiredSession(expiredSession),

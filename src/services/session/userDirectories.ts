@@ -3,6 +3,7 @@ import { listEntries } from '../../database/outboxRepository';
 import type { Device } from '../../device/device';
 import type { FileSystem } from '../../device/fileSystem';
 import type { User } from '../../networking/generated/api';
+import { listDraftPhotos } from '../photos/draftRecords';
 
 export interface UserDirectories {
   /** The database, queued photos, thumbnails and downloads. */
@@ -27,13 +28,16 @@ export function getUserDirectories(fileSystem: FileSystem, user: User): UserDire
   return getDirectoriesByName(fileSystem, getUserKey(user));
 }
 
-export async function countUnsentEntries(
+/** Counts outbox entries, and photos that are not attached yet. */
+export async function countUnsentWork(
   device: Device,
   directories: UserDirectories,
 ): Promise<number> {
   const database = await openDatabase(device.sqlite, directories.persistent);
   try {
-    return (await database.runTransaction(listEntries)).length;
+    const entries = await database.runTransaction(listEntries);
+    const drafts = await database.runTransaction(listDraftPhotos);
+    return entries.length + drafts.length;
   } finally {
     await database.close();
   }
@@ -46,7 +50,7 @@ export async function deleteOtherUsersData(device: Device, currentUser: User): P
   for (const name of names.filter(name => name !== getUserKey(currentUser))) {
     const directories = getDirectoriesByName(fileSystem, name);
     await fileSystem.deletePath(directories.cache);
-    if ((await countUnsentEntries(device, directories)) === 0) {
+    if ((await countUnsentWork(device, directories)) === 0) {
       await fileSystem.deletePath(directories.persistent);
     }
   }
