@@ -14,7 +14,7 @@ export type MainStackParameters = {
   Scanner: undefined;
   PdfViewer: { systemId: string; documentId: string };
   ReportDetail: { reportId: string };
-  AddPhotos: { reportId: string; source: 'camera' | 'library' };
+  AddPhotos: { reportId: string; source: 'camera' | 'library' | 'drafts' };
   PhotoViewer: { reportId: string; photoId: string };
 };
 
