@@ -56,7 +56,7 @@ export function PhotoSection({ report }: { report: LocalReport }) {
           <Notice
             icon="circle-exclamation"
             tone="alarm"
-            message={`${formatCount(failedCount, 'photo')} failed to upload`}
+            message={`${formatCount(failedCount, 'upload')} failed`}
             action={{ label: 'Retry', onPress: retryUploads }}
           />
         )}

@@ -1,10 +1,8 @@
+import { useSaveFailureSnackbar } from '../../hooks/useSaveFailureSnackbar';
 import { useSession } from '../../hooks/useSession';
-import { useSnackbar } from '../Snackbar';
 
 export function useUploadRetry(reportId: string): () => void {
   const { outbox } = useSession();
-  const showSnackbar = useSnackbar();
-  return () => {
-    outbox.retryFailedEntries(reportId).catch(() => showSnackbar('Could not retry. Try again.'));
-  };
+  const showSaveFailure = useSaveFailureSnackbar();
+  return () => void outbox.retryFailedEntries(reportId).catch(showSaveFailure);
 }

@@ -31,7 +31,13 @@ export function AddPhotosScreen({
   if (isReviewEmpty && returnsToCamera) setReviewIndex(null);
   useGoBackWhen(isReviewEmpty && !returnsToCamera);
 
+  function showReview(index: number) {
+    editor.clearFailure();
+    setReviewIndex(index);
+  }
+
   function showCamera() {
+    editor.clearFailure();
     setIsAttachRequested(false);
     setReviewIndex(null);
   }
@@ -54,7 +60,7 @@ export function AddPhotosScreen({
         <CameraStep
           flow={flow}
           isHidden={isReviewing}
-          onReview={setReviewIndex}
+          onReview={showReview}
           onOpenLibrary={importFromLibrary}
         />
       )}

@@ -68,6 +68,7 @@ export function CameraControls({ flow, onReview, onOpenLibrary, children }: Came
               label={`Next · ${drafts.length}`}
               aria-label={`Next, ${countText}`}
               isCompact
+              isDisabled={activity !== null}
               onPress={() => openReview(0)}
             />
           )}

@@ -7,9 +7,9 @@ import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/useStyles';
 
 const FLASH_MODES = {
-  off: { label: 'Flash off', color: 'onSurface', nextMode: 'on' },
-  on: { label: 'Flash on', color: 'warning', nextMode: 'auto' },
-  auto: { label: 'Flash auto', color: 'primary', nextMode: 'off' },
+  off: { label: 'Flash off', iconColor: 'onSurfaceVariant', nextMode: 'on' },
+  on: { label: 'Flash on', iconColor: 'warning', nextMode: 'auto' },
+  auto: { label: 'Flash auto', iconColor: 'warning', nextMode: 'off' },
 } as const;
 
 interface FlashButtonProps {
@@ -19,11 +19,15 @@ interface FlashButtonProps {
 
 export function FlashButton({ mode, onChange }: FlashButtonProps) {
   const styles = useStyles(createStyles);
-  const { label, color, nextMode } = FLASH_MODES[mode];
+  const { label, iconColor, nextMode } = FLASH_MODES[mode];
+  const isOn = mode === 'on';
   return (
-    <TouchTarget aria-label={label} onPress={() => onChange(nextMode)} style={styles.button}>
-      <Icon name="bolt" size={14} color={color} />
-      <ThemedText variant="bodyStrong" color={color}>
+    <TouchTarget
+      aria-label={label}
+      onPress={() => onChange(nextMode)}
+      style={[styles.button, isOn && styles.activeButton]}>
+      <Icon name="bolt" size={14} color={iconColor} />
+      <ThemedText variant="bodyStrong" color={isOn ? 'warning' : 'onSurface'}>
         {label}
       </ThemedText>
     </TouchTarget>
@@ -40,4 +44,5 @@ const createStyles = ({ colors, spacing, radius }: Theme) =>
       borderRadius: radius.full,
       backgroundColor: colors.scrim,
     },
+    activeButton: { backgroundColor: colors.warningContainer },
   });

@@ -28,17 +28,21 @@ export function ViewerContent(props: ViewerContentProps) {
         title={`${index + 1} of ${report.photos.length}`}
         subtitle={`${formatDate(photo.takenAt)}, ${formatTimeOfDay(photo.takenAt)}`}
       />
-      <PhotoPager
-        photos={report.photos}
-        index={index}
-        currentUri={thumbnailUri}
-        onIndexChange={onIndexChange}
-        renderPhoto={(pagePhoto, isCurrent) => (
-          <ViewerPage photo={pagePhoto} isCurrent={isCurrent} />
-        )}
-      />
+      <View style={styles.body}>
+        <PhotoPager
+          photos={report.photos}
+          index={index}
+          currentUri={thumbnailUri}
+          onIndexChange={onIndexChange}
+          renderPhoto={(pagePhoto, isCurrent) => (
+            <ViewerPage photo={pagePhoto} isCurrent={isCurrent} />
+          )}
+        />
+        <View style={styles.status}>
+          <PhotoStatus key={photo.id} photo={photo} isReportOpen={report.status === 'open'} />
+        </View>
+      </View>
       <View style={[contentStyle, styles.footer]}>
-        <PhotoStatus key={photo.id} photo={photo} isReportOpen={report.status === 'open'} />
         <ThemedText isCentered maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.caption}>
           {photo.caption}
         </ThemedText>
@@ -49,7 +53,9 @@ export function ViewerContent(props: ViewerContentProps) {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: SPACING.md, paddingTop: SPACING.md },
+  body: { flex: 1 },
+  status: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, bottom: SPACING.sm },
+  footer: { gap: SPACING.xs, paddingTop: SPACING.md },
   // Two lines, so that the photo does not move between pages with and without a caption.
   caption: { minHeight: 40 },
 });

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { IconButton } from '../../components/IconButton';
-import { useSnackbar } from '../../components/Snackbar';
 import { usePhotoShare } from '../../hooks/usePhotoShare';
+import { useSaveFailureSnackbar } from '../../hooks/useSaveFailureSnackbar';
 import { useCurrentUser, useSession } from '../../hooks/useSession';
 import type { LocalPhoto, LocalReport } from '../../services/outbox/overlay';
 import { canRemovePhoto } from '../../services/photos/photoRules';
@@ -19,16 +19,14 @@ interface ViewerToolbarProps {
 export function ViewerToolbar({ report, photo, index, onIndexChange }: ViewerToolbarProps) {
   const { reportEditor } = useSession();
   const user = useCurrentUser();
-  const showSnackbar = useSnackbar();
+  const showSaveFailure = useSaveFailureSnackbar();
   const { startShare, isSharing } = usePhotoShare(report, [photo]);
   // Not `photo`, which a change on the server can replace while the sheet is open.
   const [removalTarget, setRemovalTarget] = useState<LocalPhoto | null>(null);
 
   function removePhoto() {
     if (!removalTarget) return;
-    reportEditor
-      .removePhoto(report.id, removalTarget.id)
-      .catch(() => showSnackbar('Could not remove the photo. Try again.'));
+    reportEditor.removePhoto(report.id, removalTarget.id).catch(showSaveFailure);
   }
 
   return (

@@ -22,6 +22,7 @@ export function createDraftEditor(session: Session, reportId: string) {
   const { fileSystem } = device;
   const storage = createDraftStorage(session, reportId);
   const { store, runActivity, processItems, stopActivity } = createActivityRunner();
+  const clearFailure = () => store.setState({ failure: null });
   const recordEditFailure = () => store.setState({ failure: { type: 'edit' } });
 
   async function readReportCapacity(): Promise<number> {
@@ -91,6 +92,7 @@ export function createDraftEditor(session: Session, reportId: string) {
   return {
     store,
     stopActivity,
+    clearFailure,
     getDraftUri: (draft: DraftPhoto) => fileSystem.getFileUri(storage.getDraftPath(draft)),
     capturePhoto: (captureFrame: CaptureFrame) =>
       runActivity('capture', () => captureFrames(captureFrame, 1)),
@@ -102,7 +104,7 @@ export function createDraftEditor(session: Session, reportId: string) {
     saveCaption: (id: string, caption: string) =>
       storage.saveCaption(id, caption).catch(recordEditFailure),
     deleteDrafts: (drafts: DraftPhoto[]) => {
-      store.setState({ failure: null });
+      clearFailure();
       return storage.deleteDrafts(drafts).catch(recordEditFailure);
     },
   };
