@@ -104,8 +104,9 @@ export function createApi(client: HttpClient, runAuthorized: Authorizer, downloa
     deletePushRegistration: () => sendRequest({ method: 'DELETE', path: '/push/registration' }),
     revokeSession: (timeoutMs: number) =>
       sendRequest({ method: 'POST', path: '/auth/sign-out', timeoutMs }),
-    downloadDocument: (documentId: string, options: DownloadOptions) =>
-      downloadFile(`/documents/${documentId}/file`, options),
+    /** Rejects with status 409 when the file has been replaced since it was listed. */
+    downloadDocument: ({ id, attachmentRef }: Schema.SystemDocument, options: DownloadOptions) =>
+      downloadFile(`/documents/${id}/file?attachmentRef=${attachmentRef}`, options),
     downloadDatasheet: (systemId: string, options: DownloadOptions) =>
       downloadFile(`/systems/${systemId}/datasheet`, options),
     downloadPhoto: (photo: PhotoIdentity, size: Schema.PhotoSize, options: DownloadOptions) =>

@@ -58,7 +58,7 @@ export function createDocumentFiles(context: SessionContext) {
     await assertFreeSpace(fileSystem, sizeBytes);
     try {
       await writeFileAtomically(path, async destinationPath => {
-        await api.downloadDocument(id, { ...options, destinationPath });
+        await api.downloadDocument(document, { ...options, destinationPath });
         const receivedBytes = await fileSystem.getFileSize(destinationPath);
         if (receivedBytes !== sizeBytes) {
           throw new FileSizeError(

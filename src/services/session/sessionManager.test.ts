@@ -184,7 +184,7 @@ describe('signOut', () => {
     async networkMode => {
       const app = await startNotifiedServices();
       const { phone, server, services, session } = app;
-      await session.api.downloadDocument('S-100-manual', {
+      await session.api.downloadDocument(server.data.documents[0], {
         destinationPath: `${session.directories.cache}/share/Manual.pdf`,
       });
       server.appendEvent(ALARM_EVENT_FIELDS);
