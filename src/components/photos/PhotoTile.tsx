@@ -85,7 +85,7 @@ const createStyles = ({ colors, spacing, radius }: Theme) =>
       borderRadius: radius.tile,
       backgroundColor: colors.surfaceVariant,
     },
-    fallback: { alignItems: 'center', gap: spacing.xs, padding: spacing.xs },
+    fallback: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
     failureOutline: {
       position: 'absolute',
       inset: 0,

@@ -4,10 +4,12 @@ import { ThemedText } from '../../components/ThemedText';
 import { ThemedTextInput } from '../../components/ThemedTextInput';
 import { MAX_CAPTION_LENGTH } from '../../services/outbox/reportRules';
 import { limitCaption } from '../../services/photos/photoRules';
+import { TYPOGRAPHY } from '../../theme/scales';
 import type { Theme } from '../../theme/theme';
 import { useStyles } from '../../theme/useStyles';
 
 const LABEL = 'Caption (optional)';
+const MAX_LINE_COUNT = 3;
 
 interface CaptionFieldProps {
   initialCaption: string;
@@ -77,5 +79,13 @@ const createStyles = ({ colors, spacing, radius }: Theme) =>
       paddingTop: spacing.md,
       paddingHorizontal: spacing.lg,
     },
-    input: { minHeight: 0, maxHeight: 72, paddingTop: 0, borderWidth: 0, outlineWidth: 0 },
+    input: {
+      minHeight: 0,
+      maxHeight: MAX_LINE_COUNT * TYPOGRAPHY.body.lineHeight,
+      marginTop: 2,
+      marginBottom: spacing.md,
+      paddingVertical: 0,
+      borderWidth: 0,
+      outlineWidth: 0,
+    },
   });

@@ -7,6 +7,7 @@ import { PhotoImage } from '../../components/photos/PhotoImage';
 import { PhotoPager } from '../../components/photos/PhotoPager';
 import { ZoomablePhotoImage } from '../../components/photos/ZoomablePhotoImage';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { useScrollContentStyle } from '../../hooks/useScrollContentStyle';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { DraftPhoto } from '../../services/photos/draftRecords';
@@ -75,6 +76,11 @@ export function ReviewStep({
               renderPhoto={renderDraft}
             />
           </View>
+        )}
+        {!draft && activity?.type === 'import' && (
+          <SkeletonGroup style={styles.preview}>
+            <Skeleton flex={1} height={0} borderRadius={0} />
+          </SkeletonGroup>
         )}
         {drafts.length > 1 && (
           <ReviewStrip

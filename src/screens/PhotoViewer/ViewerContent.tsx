@@ -55,7 +55,7 @@ export function ViewerContent(props: ViewerContentProps) {
 const styles = StyleSheet.create({
   body: { flex: 1 },
   status: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, bottom: SPACING.sm },
-  footer: { gap: SPACING.xs, paddingTop: SPACING.md },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.md },
   // Two lines, so that the photo does not move between pages with and without a caption.
   caption: { minHeight: 40 },
 });
