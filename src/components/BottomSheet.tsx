@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { createContext, memo, useContext, useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
@@ -19,9 +20,18 @@ export interface BottomSheetProps {
 }
 
 export function BottomSheet(props: BottomSheetProps) {
+  const { isVisible, onClose } = props;
+  // A notification can navigate away. The Modal would then cover the new screen on iOS, and Android
+  // would dismiss it without calling `onRequestClose`.
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [isVisible, navigation, onClose],
+  );
+
   // Outlasts `isVisible` by the duration of the closing animation.
-  const [isPresented, setIsPresented] = useState(props.isVisible);
-  if (props.isVisible && !isPresented) {
+  const [isPresented, setIsPresented] = useState(isVisible);
+  if (isVisible && !isPresented) {
     setIsPresented(true);
   }
   return (
@@ -30,11 +40,8 @@ export function BottomSheet(props: BottomSheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       visible={isPresented}
-      onRequestClose={props.onClose}>
-      <SheetPanel
-        isVisible={props.isVisible}
-        onClose={props.onClose}
-        onHidden={() => setIsPresented(false)}>
+      onRequestClose={onClose}>
+      <SheetPanel isVisible={isVisible} onClose={onClose} onHidden={() => setIsPresented(false)}>
         <RetainedSheetContent {...props} />
       </SheetPanel>
     </Modal>

@@ -33,38 +33,37 @@ export function FilterChips<Value>({
   return (
     <ScrollView
       horizontal
-      role="radiogroup"
-      aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}>
-      {options.map(option => {
-        const isSelected = option.value === selectedValue;
-        const color = isSelected ? 'onPrimary' : 'onSurface';
-        const countText = option.count === undefined ? null : formatNumber(option.count);
-        return (
-          <TouchTarget
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={countText === null ? option.label : `${option.label}, ${countText}`}
-            onPress={() => onSelect(option.value)}
-            style={styles.target}>
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              {option.icon && <Icon name={option.icon} size={13} color={color} />}
-              <ThemedText variant="label" color={color}>
-                {option.label}
-              </ThemedText>
-              {countText !== null && (
-                <ThemedText variant="label" color={isSelected ? color : 'onSurfaceVariant'}>
-                  {countText}
+      style={styles.row}>
+      <View role="radiogroup" aria-label={label} style={styles.rowContent}>
+        {options.map(option => {
+          const isSelected = option.value === selectedValue;
+          const color = isSelected ? 'onPrimary' : 'onSurface';
+          const countText = option.count === undefined ? null : formatNumber(option.count);
+          return (
+            <TouchTarget
+              key={option.label}
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={countText === null ? option.label : `${option.label}, ${countText}`}
+              onPress={() => onSelect(option.value)}
+              style={styles.target}>
+              <View style={[styles.chip, isSelected && styles.selectedChip]}>
+                {option.icon && <Icon name={option.icon} size={13} color={color} />}
+                <ThemedText variant="label" color={color}>
+                  {option.label}
                 </ThemedText>
-              )}
-            </View>
-          </TouchTarget>
-        );
-      })}
+                {countText !== null && (
+                  <ThemedText variant="label" color={isSelected ? color : 'onSurfaceVariant'}>
+                    {countText}
+                  </ThemedText>
+                )}
+              </View>
+            </TouchTarget>
+          );
+        })}
+      </View>
     </ScrollView>
   );
 }
@@ -72,7 +71,7 @@ export function FilterChips<Value>({
 const createStyles = ({ colors, spacing, radius }: Theme) =>
   StyleSheet.create({
     row: { flexGrow: 0, flexShrink: 0 },
-    rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+    rowContent: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
     target: { justifyContent: 'center' },
     chip: {
       minHeight: 36,

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -13,6 +13,7 @@ import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/useStyles';
 
 const CLOSE_DRAG_DISTANCE = 64;
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 interface SheetPanelProps {
   isVisible: boolean;
@@ -28,6 +29,7 @@ export function SheetPanel({ isVisible, onClose, onHidden, children }: SheetPane
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
   const dragDistance = useSharedValue(0);
+  const [isOpening, setIsOpening] = useState(true);
   const notifyHidden = useEffectEvent(onHidden);
 
   useEffect(() => {
@@ -37,6 +39,11 @@ export function SheetPanel({ isVisible, onClose, onHidden, children }: SheetPane
       return () => clearTimeout(timer);
     }
   }, [isVisible, progress]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const dragGesture = usePanGesture({
     onUpdate: ({ translationY }) => {
@@ -82,8 +89,8 @@ export function SheetPanel({ isVisible, onClose, onHidden, children }: SheetPane
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
-      {/* Absorbs the second tap of a double tap while the sheet closes. */}
-      {!isVisible && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {/* Absorbs the second tap of a double tap that opened or closed the sheet. */}
+      {(isOpening || !isVisible) && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </GestureHandlerRootView>
   );
 }

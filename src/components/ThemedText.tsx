@@ -19,12 +19,15 @@ export function ThemedText({
   ...textProps
 }: ThemedTextProps) {
   const { colors } = useTheme();
+  const { lineHeight, ...font } = TYPOGRAPHY[variant];
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.text,
-        TYPOGRAPHY[variant],
+        font,
+        // iOS shrinks fitted text to 4 pt when its frame is rounded to less than a fixed line height.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
         { color: colors[color] },
         isCentered && styles.centered,
         style,

@@ -10,8 +10,26 @@ import {
 
 const NOW_MS = new Date(2027, 5, 20, 12).getTime();
 
+afterEach(() => jest.restoreAllMocks());
+
 it('shows a calendar date as the same day in any time zone', () => {
   expect(formatCalendarDate('2027-06-20')).toBe(formatDate(NOW_MS));
+});
+
+it("follows a change of the phone's time zone", () => {
+  const time = '2027-06-20T12:00:00Z';
+  const { DateTimeFormat } = Intl;
+  formatTimeOfDay(time);
+
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(570);
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (_locale, options) =>
+        new DateTimeFormat('en-GB', { ...options, timeZone: 'Pacific/Marquesas' }),
+    );
+
+  expect(formatTimeOfDay(time)).toContain('02:30');
 });
 
 describe('formatDateTime', () => {

@@ -5,10 +5,14 @@ import { formatCount } from './numberFormat';
 /** An ISO 8601 string or milliseconds since the epoch. */
 type Timestamp = string | number;
 
-/** Defers and caches the construction of the Intl formatter, which is slow on Hermes. */
+/** An Intl formatter is slow to construct on Hermes, and keeps the time zone of its construction. */
 function createFormatter(options: Intl.DateTimeFormatOptions): (time: Timestamp) => string {
-  let formatter: Intl.DateTimeFormat | undefined;
-  return time => (formatter ??= new Intl.DateTimeFormat(undefined, options)).format(new Date(time));
+  const formattersByOffset: Record<number, Intl.DateTimeFormat> = {};
+  return time => {
+    const offset = new Date().getTimezoneOffset();
+    const formatter = (formattersByOffset[offset] ??= new Intl.DateTimeFormat(undefined, options));
+    return formatter.format(new Date(time));
+  };
 }
 
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
