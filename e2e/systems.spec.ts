@@ -19,15 +19,21 @@ async function openTowerList({ app, phone, organization }) {
   return towers.at(-1);
 }
 
+/** Opens the Overview tab of a system whose pH is 7.2, and resolves with that system. */
+async function openMainPool({ app, phone, organization }) {
+  const system = await organization.createSystem();
+  await organization.sendReading(system.pointId, 7.2);
+  await phone.signIn(await organization.createUser());
+  await getCard(app, 'Main pool, OK').click();
+  return system;
+}
+
 test("a posted 9.0 turns the open system's tile and badge to alarm", async ({
   app,
   phone,
   organization,
 }) => {
-  const { pointId } = await organization.createSystem();
-  await organization.sendReading(pointId, 7.2);
-  await phone.signIn(await organization.createUser());
-  await getCard(app, 'Main pool, OK').click();
+  const { pointId } = await openMainPool({ app, phone, organization });
   await app.getByRole('tab', { name: 'Live' }).click();
   await expect(getCard(app, 'pH, 7.20, OK')).toBeVisible();
 
@@ -35,10 +41,32 @@ test("a posted 9.0 turns the open system's tile and badge to alarm", async ({
 
   await expect(getCard(app, 'pH, 9.00, Alarm')).toBeVisible();
   await expect(app.getByText(/^Alarm · Seen/)).toBeVisible();
-  await app.getByRole('tab', { name: 'Overview' }).click();
-  await expect(getCard(app, 'pH 9.00 is above 8.5 Since')).toBeVisible();
   await app.getByRole('button', { name: 'Back' }).click();
   await expect(getCard(app, 'Main pool, Alarm')).toContainText('Alarm');
+});
+
+test("a system's header names a new alarm and since when", async ({ app, phone, organization }) => {
+  const { pointId } = await openMainPool({ app, phone, organization });
+
+  await organization.sendReading(pointId, 9);
+
+  await expect(getCard(app, 'pH 9.00 is above 8.5 Since')).toBeVisible();
+});
+
+test('a double tap leaves a menu open', async ({ app, phone, organization }) => {
+  await openMainPool({ app, phone, organization });
+
+  // Both taps run in one task, so that their interval does not depend on the machine's load.
+  await app.getByRole('button', { name: 'System menu' }).evaluate(async button => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
+      button.ownerDocument.elementFromPoint(x + width / 2, y + height / 2).click();
+      await Promise.resolve();
+    }
+  });
+  await app.getByRole('button', { name: 'Open dashboard' }).click();
+
+  await expect(app.getByRole('tab', { name: 'Live', selected: true })).toBeVisible();
 });
 
 test('a new alarm comes into view when the list is at the top', async ({

@@ -1,22 +1,20 @@
 import { StyleSheet } from 'react-native';
 import { useCurrentTime } from '../hooks/useCurrentTime';
-import { useIsOnline } from '../hooks/useSession';
 import type { StoredQuery } from '../hooks/useStoredQuery';
 import { SPACING } from '../theme/scales';
 import { formatDateTime } from '../utils/timeFormat';
 import { Notice } from './Notice';
 
-/** Belongs between a screen's header and its body. It renders nothing while `query` is current. */
+/** Belongs between a screen's header and its body. It renders nothing without a failure. */
 export function OfflineNotice({ query }: { query: StoredQuery<unknown> }) {
-  const { state, isOutdated, refreshedAt } = query;
-  const isOnline = useIsOnline();
+  const { state, failure, refreshedAt } = query;
   const timeText = useCurrentTime(nowMs =>
-    state === 'ready' && isOutdated && refreshedAt ? formatDateTime(refreshedAt, nowMs) : null,
+    state === 'ready' && failure && refreshedAt ? formatDateTime(refreshedAt, nowMs) : null,
   );
   if (timeText === null) {
     return null;
   }
-  const message = `${isOnline ? 'Update failed' : 'Offline'} – last updated ${timeText}`;
+  const message = `${failure === 'offline' ? 'Offline' : 'Update failed'} – last updated ${timeText}`;
   return <Notice icon="cloud" message={message} style={styles.notice} />;
 }
 

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COMPACT_FONT_SCALE, SPACING } from '../theme/scales';
+import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 
 interface TabHeaderProps {
   title: string;
   /** An empty string reserves the line, so that the layout does not shift after loading. */
-  subtitle?: ReactNode;
+  subtitle?: string;
+  hasLiveIndicator?: boolean;
   action?: ReactNode;
 }
 
-export function TabHeader({ title, subtitle, action }: TabHeaderProps) {
+export function TabHeader({ title, subtitle, hasLiveIndicator, action }: TabHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.text}>
@@ -22,9 +24,12 @@ export function TabHeader({ title, subtitle, action }: TabHeaderProps) {
           {title}
         </ThemedText>
         {subtitle !== undefined && (
-          <ThemedText variant="caption" color="onSurfaceVariant">
-            {subtitle || '\u00A0'}
-          </ThemedText>
+          <View style={styles.subtitleRow}>
+            {hasLiveIndicator && <Icon name="circle" size={8} color="ok" />}
+            <ThemedText variant="caption" color="onSurfaceVariant" style={styles.subtitle}>
+              {subtitle || '\u00A0'}
+            </ThemedText>
+          </View>
         )}
       </View>
       {action}
@@ -42,4 +47,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   text: { flex: 1, paddingLeft: SPACING.xs },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  subtitle: { flex: 1 },
 });

@@ -8,17 +8,22 @@ const TICK_INTERVAL_MS = 10_000;
 export const CurrentTimeContext = createContext<StoreApi<number> | null>(null);
 
 /** Runs the one timer behind all age labels. Its result is the value of `CurrentTimeContext`. */
-export function useCurrentTimeStore({ clock, device }: Session): StoreApi<number> {
+export function useCurrentTimeStore({ clock, device, queries }: Session): StoreApi<number> {
   const [store] = useState(() => createStore(clock.getTime));
   useEffect(() => {
     const updateTime = () => store.setState(clock.getTime());
     const timer = setInterval(updateTime, TICK_INTERVAL_MS);
-    const unsubscribe = device.lifecycle.subscribe(updateTime);
+    const unsubscribeFromLifecycle = device.lifecycle.subscribe(updateTime);
+    // The stored response may have corrected the clock's offset, and would appear expired.
+    const unsubscribeFromChanges = queries.subscribeToStoredChanges(() => {
+      if (Math.abs(clock.getTime() - store.getState()) > TICK_INTERVAL_MS) updateTime();
+    });
     return () => {
       clearInterval(timer);
-      unsubscribe();
+      unsubscribeFromLifecycle();
+      unsubscribeFromChanges();
     };
-  }, [clock, device, store]);
+  }, [clock, device, queries, store]);
   return store;
 }
 

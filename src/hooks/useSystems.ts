@@ -15,15 +15,12 @@ export function useSystems(options?: RefreshOptions) {
 /** Takes the status from the stored list when that is newer than the stored system. */
 export function useSystem(systemId: string, options?: RefreshOptions): StoredQuery<System> {
   const query = useStoredQuery(getSystemResource(systemId), options);
-  const listQuery = useSystems({ isRefreshEnabled: false });
+  const listQuery = useSystems({ ...options, isRefreshEnabled: false });
   const isListNewer = (listQuery.refreshedAt ?? 0) > (query.refreshedAt ?? 0);
   const summary = isListNewer ? listQuery.data?.find(system => system.id === systemId) : undefined;
   const data = useMemo(() => query.data && { ...query.data, ...summary }, [query.data, summary]);
-  return {
-    ...query,
-    data,
-    refreshedAt: data && summary ? listQuery.refreshedAt : query.refreshedAt,
-  };
+  const { refreshedAt, isOutdated } = data && summary ? listQuery : query;
+  return { ...query, data, refreshedAt, isOutdated: isOutdated || query.failure !== null };
 }
 
 export function usePoints(systemId: string, options?: RefreshOptions) {

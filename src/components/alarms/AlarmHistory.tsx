@@ -18,9 +18,10 @@ interface AlarmHistoryProps {
 }
 
 export function AlarmHistory({ systemId, pointId }: AlarmHistoryProps) {
-  const { state, data, isOutdated, loadMore } = useAlarms(systemId, pointId);
+  const { data, failure, isOutdated, loadMore } = useAlarms(systemId, pointId);
   const [reportAlarm, setReportAlarm] = useState<Alarm>();
   const alarms = data?.items ?? [];
+  const state = data?.isHistoryLoaded || alarms.length > 0 ? 'ready' : (failure ?? 'loading');
 
   return (
     <DetailSection title="Alarm history">

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useSaveFailureSnackbar } from '../../hooks/useSaveFailureSnackbar';
 import { useCurrentUser, useSession } from '../../hooks/useSession';
 import type { LocalAlarm } from '../../services/outbox/overlay';
 import { SPACING } from '../../theme/scales';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
-import { useSnackbar } from '../Snackbar';
 import { describeAlarmDetails, getAlarmTitle } from './alarmDisplay';
 
 interface AlarmListItemProps {
@@ -23,16 +23,11 @@ export function AlarmListItem({
   onStartReport,
 }: AlarmListItemProps) {
   const { outbox } = useSession();
-  const showSnackbar = useSnackbar();
+  const showSaveFailure = useSaveFailureSnackbar();
   const isTechnician = useCurrentUser().role === 'technician';
   const details = useCurrentTime(nowMs => describeAlarmDetails(alarm, nowMs));
   const isActive = alarm.endedAt === null;
-
-  function acknowledgeAlarm() {
-    outbox
-      .acknowledgeAlarm(alarm)
-      .catch(() => showSnackbar('Could not save the acknowledgement. Try again.'));
-  }
+  const isAcknowledged = alarm.acknowledgedAt !== null;
 
   return (
     <View>
@@ -55,15 +50,15 @@ export function AlarmListItem({
       />
       {isTechnician && isActive && (
         <View style={styles.actions}>
-          {alarm.acknowledgedAt === null && (
-            <Button
-              label="Acknowledge"
-              variant="tonal"
-              isCompact
-              onPress={acknowledgeAlarm}
-              style={styles.action}
-            />
-          )}
+          {/* Stays in position, or the second tap of a double tap would start a report. */}
+          <Button
+            label={isAcknowledged ? 'Acknowledged' : 'Acknowledge'}
+            variant="tonal"
+            isCompact
+            isDisabled={isAcknowledged}
+            onPress={() => void outbox.acknowledgeAlarm(alarm).catch(showSaveFailure)}
+            style={styles.action}
+          />
           <Button
             label="Start report"
             variant="tonal"

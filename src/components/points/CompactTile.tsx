@@ -8,7 +8,7 @@ import { ThemedText } from '../ThemedText';
 import { getTileColors } from './tileColors';
 import { ValueWithUnit } from './ValueWithUnit';
 
-export const COMPACT_TILE_HEIGHT = 55;
+export const COMPACT_TILE_HEIGHT = 57;
 
 interface CompactTileProps {
   name: string;
@@ -33,7 +33,6 @@ export const CompactTile = memo(function CompactTile({
       <ThemedText variant="caption" color={tileColors.label} numberOfLines={1}>
         {name}
       </ThemedText>
-
       <ValueWithUnit
         valueText={valueText}
         unit={unit}

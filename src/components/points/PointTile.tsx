@@ -13,7 +13,7 @@ import type { PointDisplay } from './pointDisplay';
 import { getTileColors } from './tileColors';
 import { ValueWithUnit } from './ValueWithUnit';
 
-export const POINT_TILE_HEIGHT = 96;
+export const POINT_TILE_HEIGHT = 100;
 
 export const PointTile = memo(function PointTile(point: PointDisplay) {
   const navigation = useNavigation();
@@ -28,11 +28,7 @@ export const PointTile = memo(function PointTile(point: PointDisplay) {
       }
       style={[styles.tile, { backgroundColor: colors[tileColors.background] }]}>
       <View style={styles.nameRow}>
-        <ThemedText
-          variant="captionMedium"
-          color={tileColors.label}
-
-          style={styles.name}>
+        <ThemedText variant="captionMedium" color={tileColors.label} style={styles.name}>
           {point.name}
         </ThemedText>
         {point.status && (

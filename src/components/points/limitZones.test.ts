@@ -7,6 +7,7 @@ it.each([
   [{ alarmHigh: 8.5 }, ['ok', 'alarm']],
   [{ warnLow: 0 }, ['warning', 'ok']],
   [{ alarmLow: 10, warnLow: 20 }, ['alarm', 'warning', 'ok']],
+  [{ alarmLow: 1, alarmHigh: 1 }, ['alarm', 'ok', 'alarm']],
   [{ warnHigh: 8.5, alarmHigh: 8.5 }, ['ok', 'alarm']],
   [
     { alarmLow: 1, warnLow: 2, warnHigh: 3, alarmHigh: 4 },
@@ -18,6 +19,7 @@ it.each([
 
 it.each([
   [7.25, 7, 8, 0.25],
+  [1, 1, 1, 0.5],
   [8, 8, Infinity, 0],
   [1e30, 8, Infinity, 1],
   [0, -Infinity, 0, 1],

@@ -20,7 +20,7 @@ export function getLimitZones(limits: Limits): LimitZone[] {
     { status: 'warning', low: warnHigh, high: alarmHigh },
     { status: 'alarm', low: alarmHigh, high: Infinity },
   ];
-  return zones.filter(zone => zone.low < zone.high);
+  return zones.filter(zone => zone.low < zone.high || zone.status === 'ok');
 }
 
 /** From 0 at `zone.low` to 1 at `zone.high`. An infinite end is approached asymptotically. */
@@ -31,7 +31,7 @@ export function getPositionInZone(value: number, { low, high }: LimitZone): numb
   if (low === -Infinity) {
     return 1 - compressDistance(high - value, high);
   }
-  return (value - low) / (high - low);
+  return low === high ? 0.5 : (value - low) / (high - low);
 }
 
 /** 0.5 at a `distance` of half the magnitude of `limit`. */

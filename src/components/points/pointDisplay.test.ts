@@ -54,3 +54,9 @@ it('sorts points worst first and keeps the order of equal ones', () => {
 
   expect(sortPointsWorstFirst(points).map(point => point.id)).toEqual([4, 2, 1, 3, 0]);
 });
+
+it('sorts a stale point between the warnings and the points that are ok', () => {
+  const points = [{ status: 'ok' }, { status: 'ok', isStale: true }, { status: 'warning' }];
+
+  expect(sortPointsWorstFirst(points)).toEqual([points[2], points[1], points[0]]);
+});

@@ -20,7 +20,7 @@ export interface PointDisplay extends Limits {
 }
 
 export interface PointContext {
-  /** The system is offline, or the phone has failed to refresh the value. */
+  /** The system is offline, or no recent refresh has confirmed the value. */
   isOutdated: boolean;
   nowMs: number;
 }
@@ -65,11 +65,13 @@ export function getPointDisplay(
   };
 }
 
-const STATUS_RANKS: Record<PointStatus, number> = { alarm: 0, warning: 1, ok: 2 };
-const NO_READING_RANK = 3;
+const SORT_RANKS = { alarm: 0, warning: 1, stale: 2, ok: 3, noReading: 4 };
 
-/** Points of equal status keep their configured order. */
+function getSortRank({ status, isStale }: MeasuringPoint): number {
+  return SORT_RANKS[status === 'ok' && isStale ? 'stale' : (status ?? 'noReading')];
+}
+
+/** Points of equal rank keep their configured order. */
 export function sortPointsWorstFirst(points: readonly MeasuringPoint[]): MeasuringPoint[] {
-  const getRank = ({ status }: MeasuringPoint) => (status ? STATUS_RANKS[status] : NO_READING_RANK);
-  return [...points].sort((first, second) => getRank(first) - getRank(second));
+  return [...points].sort((first, second) => getSortRank(first) - getSortRank(second));
 }

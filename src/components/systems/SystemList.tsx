@@ -44,6 +44,15 @@ interface SystemListProps extends SystemRowsProps {
   onClearCriteria: () => void;
 }
 
+function describeMismatch({ searchText, status }: SystemCriteria): string {
+  if (status === 'all') {
+    return 'Check the name or serial number.';
+  }
+  return searchText.trim() === ''
+    ? 'No system has this status right now.'
+    : 'The status filter may be hiding it.';
+}
+
 export function SystemList({ systems, criteria, onClearCriteria, ...rowsProps }: SystemListProps) {
   const { refreshScreen, isRefreshing } = useScreenRefresh();
   const appliedCriteria = useDeferredValue(criteria);
@@ -73,11 +82,7 @@ export function SystemList({ systems, criteria, onClearCriteria, ...rowsProps }:
         icon="magnifying-glass"
         tone="neutral"
         title="No matching systems"
-        message={
-          appliedCriteria.searchText
-            ? 'Check the name or serial number.'
-            : 'No system has this status right now.'
-        }
+        message={describeMismatch(appliedCriteria)}
         action={{ label: 'Clear', onPress: onClearCriteria }}
       />
     );

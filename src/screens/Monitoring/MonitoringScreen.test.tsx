@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { HOUR_MS } from '../../utils/durations';
@@ -68,6 +69,33 @@ it('includes the alarm among 200 points in its limited tiles', async () => {
 
   expect(await screen.findByRole('button', { name: 'Show all 200 values' })).toBeVisible();
   expect(screen.getByLabelText(/^Tank 199,/)).toBeVisible();
+});
+
+it('renders only the changed tile on a refresh', async () => {
+  const { server, session } = await openMonitoring();
+  await session.sync.syncNow();
+  await screen.findByLabelText('Chlorine tank, 63 %, OK');
+  // Under React Native's Jest preset, View is a class component.
+  const renderSpy = jest.spyOn(View.prototype, 'render');
+  const points = server.data.points.filter(point => point.systemId === 'S-200');
+
+  for (const { id, latestReading } of points) {
+    server.recordReading(id, id === 'S-200-tank' ? 62 : latestReading.value);
+  }
+  await session.queries.requestRefresh();
+  await screen.findByLabelText('Chlorine tank, 62 %, OK');
+
+  const renderedTileNames = renderSpy.mock.contexts
+    .map(view => view.props.accessibilityLabel?.split(',')[0])
+    .filter(name => points.some(point => point.name === name));
+  renderSpy.mockRestore();
+  expect(renderedTileNames).toEqual(['Chlorine tank']);
+});
+
+it('keeps the glyph of the live indicator out of the spoken text', async () => {
+  await openMonitoring();
+
+  expect(screen.getByText(/^Live · updated/)).toBeVisible();
 });
 
 describe('polling', () => {

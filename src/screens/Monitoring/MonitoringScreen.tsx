@@ -13,7 +13,7 @@ import { SystemList } from '../../components/systems/SystemList';
 import { TabHeader } from '../../components/TabHeader';
 import { useSystems } from '../../hooks/useSystems';
 import { RADIUS, SPACING } from '../../theme/scales';
-import { RefreshStatus } from './RefreshStatus';
+import { describeRefresh } from './refreshText';
 import { STATUS_SUMMARY_HEIGHT, StatusSummary } from './StatusSummary';
 import { SystemDashboard } from './SystemDashboard';
 
@@ -31,7 +31,8 @@ export function MonitoringScreen() {
     <ScreenLayout>
       <TabHeader
         title="Monitoring"
-        subtitle={<RefreshStatus query={query} />}
+        subtitle={describeRefresh(query)}
+        hasLiveIndicator={query.state === 'ready' && !query.isOutdated}
         action={
           (isSearching || Boolean(query.data?.length)) && (
             <IconButton

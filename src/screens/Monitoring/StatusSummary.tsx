@@ -30,7 +30,7 @@ export function StatusSummary({ systems, isOutdated }: StatusSummaryProps) {
       tone={isOutdated ? 'neutral' : 'ok'}
       accessible
       role="summary"
-      aria-label={`Systems: ${cells.map(({ count, label }) => `${count} ${label}`).join(', ')}`}
+      aria-label={`Systems${isOutdated ? ', last known' : ''}: ${cells.map(({ count, label }) => `${count} ${label}`).join(', ')}`}
       style={styles.card}>
       {cells.map(({ label, icon, tone, count }) => (
         <View

@@ -7,11 +7,7 @@ import { PointGridFallback } from '../../components/points/PointGridFallback';
 import { pairPoints, PointTileRow } from '../../components/points/PointTileRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import type { SystemRowProps } from '../../components/systems/SystemList';
-import {
-  describeLastSeen,
-  describeStalePoints,
-  describeSystemStatus,
-} from '../../components/systems/systemText';
+import { describeOutdatedValues, describeSystemStatus } from '../../components/systems/systemText';
 import { ThemedText } from '../../components/ThemedText';
 import { TouchTarget } from '../../components/TouchTarget';
 import { useLivePoints } from '../../hooks/useLivePoints';
@@ -26,12 +22,9 @@ export const SystemDashboard = memo(function SystemDashboard({
   isOutdated,
 }: SystemRowProps) {
   const navigation = useNavigation();
-  const { pointsQuery, pointContext } = useLivePoints(system, isVisible);
+  const { pointsQuery, pointContext } = useLivePoints({ system, isOutdated, isVisible });
   const points = sortPointsWorstFirst(pointsQuery.data ?? []);
-  const note =
-    system.status === 'offline'
-      ? describeLastSeen(system, pointContext.nowMs)
-      : describeStalePoints(system);
+  const note = describeOutdatedValues(system, pointsQuery, pointContext.nowMs);
   const openLiveTab = () =>
     navigation.navigate('SystemDetail', { systemId: system.id, tab: 'live' });
 

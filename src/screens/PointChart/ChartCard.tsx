@@ -35,7 +35,12 @@ interface ChartCardProps {
 
 export function ChartCard({ point, latestTone, nowMs }: ChartCardProps) {
   const [range, setRange] = useState<ChartRange>('24h');
-  const { state, data: series, isOutdated } = useReadingSeries(point.systemId, point.id, range);
+  const {
+    state,
+    data: series,
+    failure,
+    isOutdated,
+  } = useReadingSeries(point.systemId, point.id, range);
   const buckets = series?.buckets ?? [];
   const statistics = formatStatistics(buckets, point);
 
@@ -74,7 +79,7 @@ export function ChartCard({ point, latestTone, nowMs }: ChartCardProps) {
           />
         )}
         {/* A stored chart can be much older than the stored value above it. */}
-        {series && isOutdated && (
+        {series && failure && (
           <ThemedText variant="caption" color="onSurfaceVariant" isCentered>
             Chart as of {formatDateTime(series.endTime, nowMs)}
           </ThemedText>

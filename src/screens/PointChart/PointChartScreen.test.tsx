@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/reportScreens';
 import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
 
 const POINT_ID = 'S-100-redox';
@@ -24,10 +25,11 @@ function createAlarm(ageHours, durationMs) {
   };
 }
 
-async function openChart({ login, alarms = [createAlarm(1)], pointFields } = {}) {
+async function openChart({ login, alarms = [createAlarm(1)], pointFields, fault } = {}) {
   const app = await renderApp({
     login,
-    beforeLaunch: ({ server }) => {
+    beforeLaunch: ({ phone, server }) => {
+      if (fault) phone.network.injectFault(fault);
       server.recordReading(POINT_ID, 900);
       Object.assign(
         server.data.points.find(({ id }) => id === POINT_ID),
@@ -36,7 +38,8 @@ async function openChart({ login, alarms = [createAlarm(1)], pointFields } = {})
       server.data.alarms = alarms;
     },
   });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Monitoring' }));
+  await app.session.sync.syncNow();
+  await pressControl('Monitoring', 'tab');
   fireEvent.press(await screen.findByLabelText(/^Redox, (900|No readings)/));
   await screen.findByText('Alarm history');
   return app;
@@ -68,6 +71,47 @@ it('shows the duration and extreme value of a past alarm', async () => {
   await openChart({ alarms: [createAlarm(5, 6 * MINUTE_MS)] });
 
   expect(await screen.findByText(/lasted 6 min · high 905$/)).toBeVisible();
+});
+
+it('does not say that there were no alarms before the history has loaded', async () => {
+  await openChart({
+    alarms: [createAlarm(5, MINUTE_MS)],
+    fault: { path: /alarms$/, fault: 'noResponse' },
+  });
+
+  await screen.findByLabelText(/^Chart of Redox/);
+
+  expect(screen.queryByText(/^No alarms/)).toBeNull();
+});
+
+it('says when the point has been removed', async () => {
+  const { server, session } = await openChart();
+  server.data.points = server.data.points.filter(point => point.id !== POINT_ID);
+
+  await session.queries.requestRefresh();
+
+  expect(await screen.findByRole('heading', { name: 'No longer available' })).toBeVisible();
+});
+
+it('does not call a point removed when the stored points predate it', async () => {
+  const { phone, server, session } = await renderApp();
+  await session.sync.syncNow();
+  phone.network.injectFault({ path: /points$/, fault: 'connectionError' });
+  await session.queries.requestRefresh();
+  server.data.alarms = [{ ...createAlarm(1), pointId: 'S-100-new' }];
+
+  await pressControl(/^Main pool,/);
+  await pressControl(/Redox went above/);
+
+  expect(await screen.findByRole('heading', { name: 'No connection' })).toBeVisible();
+});
+
+it('keeps a disabled button under the second tap on Acknowledge', async () => {
+  await openChart();
+
+  fireEvent.press(await findAcknowledgeButton());
+
+  expect(await screen.findByRole('button', { name: 'Acknowledged' })).toBeDisabled();
 });
 
 it('pages through older alarms', async () => {

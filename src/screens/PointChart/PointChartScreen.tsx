@@ -20,10 +20,12 @@ export function PointChartScreen({
   route,
 }: StaticScreenProps<ReactNavigation.RootParamList['PointChart']>) {
   const { systemId, pointId } = route.params;
-  const system = useSystem(systemId, { isLive: true }).data;
+  const { data: system, isOutdated: isSystemOutdated } = useSystem(systemId, { isLive: true });
   const pointsQuery = usePoints(systemId, { isLive: true });
   const point = pointsQuery.data?.find(({ id }) => id === pointId);
-  const state = pointsQuery.data && !point ? 'notFound' : pointsQuery.state;
+  // An outdated list can predate the point.
+  const missingState = pointsQuery.failure ?? (pointsQuery.isOutdated ? 'loading' : 'notFound');
+  const state = pointsQuery.data && !point ? missingState : pointsQuery.state;
 
   return (
     <ScreenLayout>
@@ -36,7 +38,7 @@ export function PointChartScreen({
         {data => (
           <PointDetails
             point={data}
-            isOutdated={pointsQuery.isOutdated || system?.status === 'offline'}
+            isOutdated={isSystemOutdated || pointsQuery.isOutdated || system?.status === 'offline'}
           />
         )}
       </QueryContent>

@@ -108,3 +108,11 @@ it.each([
 
   expect(findNearestSample(samples, x)).toBe(samples[expectedIndex]);
 });
+
+it('labels a thin upper band below its limit, inside the plot', () => {
+  const point = { ...POINT, alarmLow: null, warnHigh: 8, alarmHigh: 8.1 };
+
+  const { limit } = createGeometry(createBuckets(2, HOUR_MS), { point }).bands.at(-1);
+
+  expect(limit.labelY).toBeGreaterThan(limit.y);
+});

@@ -10,6 +10,7 @@ export const CHART_HEIGHT = PLOT_HEIGHT + 24;
 /** An upper estimate for the axis font; SVG text cannot be measured before it is drawn. */
 const CHARACTER_WIDTH = 6.6;
 const LABEL_MARGIN = 8;
+const LABEL_HEIGHT = 18;
 
 type Scale = (value: number) => number;
 
@@ -43,13 +44,16 @@ function getBands(point: MeasuringPoint, scaleY: Scale) {
     }
     const statusLabel = STATUS_APPEARANCE[status].label;
     const isUpperBand = high === Infinity || low === point.warnHigh;
-    const limit = isUpperBand
-      ? { y: y + height, labelY: y + height - 6, label: `${statusLabel} above ${formatLimit(low)}` }
-      : {
-          y,
-          labelY: y + (height < 18 ? -6 : 14),
-          label: `${statusLabel} below ${formatLimit(high)}`,
-        };
+    const limitY = isUpperBand ? y + height : y;
+    // The label is inside its band, unless the edge of the plot would clip it there.
+    const isLabelAbove = height < LABEL_HEIGHT ? !isUpperBand : isUpperBand;
+    const limit = {
+      y: limitY,
+      labelY: limitY + (isLabelAbove ? -6 : 14),
+      label: isUpperBand
+        ? `${statusLabel} above ${formatLimit(low)}`
+        : `${statusLabel} below ${formatLimit(high)}`,
+    };
     // An inner band can be too thin for a label.
     const isOutermost = isUpperBand ? y === 0 : scaleY(low) === PLOT_HEIGHT;
     return { status, y, height, limit: isOutermost ? limit : null };
@@ -64,10 +68,12 @@ function getTimeLabels(domain: Interval, scaleX: Scale) {
     label,
     width: label.length * CHARACTER_WIDTH,
   }));
-  const isCrowded = ticks.some(({ width }) => width + LABEL_MARGIN > (right - left) / ticks.length);
+  const hasOverlap = ticks.some(
+    ({ width }) => width + LABEL_MARGIN > (right - left) / ticks.length,
+  );
   return ticks
     .filter(({ x, width }) => x + width / 2 <= right)
-    .filter((_, index) => !isCrowded || index % 2 === 0);
+    .filter((_, index) => !hasOverlap || index % 2 === 0);
 }
 
 /** `series.buckets` must not be empty. */

@@ -8,9 +8,9 @@ import { useLivePoints } from '../../hooks/useLivePoints';
 import { useScrollContentStyle } from '../../hooks/useScrollContentStyle';
 import type { System } from '../../networking/generated/api';
 
-export function LiveTab({ system }: { system: System }) {
+export function LiveTab({ system, isOutdated }: { system: System; isOutdated: boolean }) {
   const contentStyle = useScrollContentStyle();
-  const { pointsQuery, pointContext } = useLivePoints(system);
+  const { pointsQuery, pointContext } = useLivePoints({ system, isOutdated });
   return (
     <FlashList
       data={pairPoints(sortPointsWorstFirst(pointsQuery.data ?? []))}

@@ -1,16 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
 import { renderApp } from '../../../dev/testing/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressControl } from '../../../dev/testing/reportScreens';
 
 async function openMainPool(options) {
   const app = await renderApp(options);
-  await pressButton(/^Main pool,/);
+  await pressControl(/^Main pool,/);
   await screen.findByText('Master data');
   return app;
+}
+
+function pressNotification(phone, target) {
+  phone.setState({ pendingPress: target });
 }
 
 it('opens on the master data, location and components', async () => {
@@ -27,8 +28,8 @@ it.each([
 ])('follows "%s" in the menu to the %s tab', async (itemName, tabName) => {
   await openMainPool();
 
-  await pressButton('System menu');
-  await pressButton(itemName);
+  await pressControl('System menu');
+  await pressControl(itemName);
 
   expect(await screen.findByRole('tab', { name: tabName, selected: true })).toBeVisible();
 });
@@ -44,7 +45,7 @@ it('keeps the status in the header on the other tabs', async () => {
 it('opens the chart of the value that is outside its limits', async () => {
   await openMainPool({ beforeLaunch: ({ server }) => server.recordReading('S-100-redox', 700) });
 
-  await pressButton(/Redox 700 mV is below 720/);
+  await pressControl(/Redox 700 mV is below 720/);
 
   expect(await screen.findByLabelText(/^Chart of Redox/)).toBeVisible();
 });
@@ -52,7 +53,7 @@ it('opens the chart of the value that is outside its limits', async () => {
 it('does not offer a viewer to start a report', async () => {
   await openMainPool({ login: DEMO_LOGINS.viewer });
 
-  await pressButton('System menu');
+  await pressControl('System menu');
 
   await screen.findByRole('button', { name: 'Share datasheet' });
   expect(screen.queryByRole('button', { name: 'Start a report' })).toBeNull();
@@ -65,4 +66,26 @@ it('says when the open system has been removed', async () => {
   server.data.systems = server.data.systems.filter(system => system.id !== 'S-100');
 
   expect(await screen.findByRole('heading', { name: 'No longer available' })).toBeVisible();
+});
+
+it('closes the report sheet when a notification opens another system', async () => {
+  const { phone } = await openMainPool();
+  await pressControl('System menu');
+  await pressControl('Start a report');
+  await screen.findByRole('button', { name: /^Service report/ });
+
+  pressNotification(phone, { channel: 'alarms', systemId: 'S-103' });
+
+  await screen.findByRole('heading', { name: 'Neutralisation' });
+  expect(screen.queryByRole('button', { name: /^Service report/ })).toBeNull();
+});
+
+it('closes its menu when a notification covers the screen', async () => {
+  const { phone } = await openMainPool();
+  await pressControl('System menu');
+  const menuItem = await screen.findByText('Share datasheet');
+
+  pressNotification(phone, { channel: 'reports', reportId: 'R-1' });
+
+  await waitFor(() => expect(menuItem).not.toBeOnTheScreen());
 });

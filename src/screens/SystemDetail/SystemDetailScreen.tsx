@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -8,12 +8,11 @@ import { QueryContent } from '../../components/QueryContent';
 import { StartReportSheet } from '../../components/reports/StartReportSheet';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
-import { STATUS_APPEARANCE } from '../../components/statusAppearance';
-import { describeLastSeen } from '../../components/systems/systemText';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useCurrentUser } from '../../hooks/useSession';
-import { useSystem } from '../../hooks/useSystems';
+import { usePoints, useSystem } from '../../hooks/useSystems';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/scales';
+import { describeHeaderStatus } from './systemHeadline';
 import { SystemMenu } from './SystemMenu';
 import { SystemTabs, type SystemTab } from './SystemTabs';
 
@@ -21,17 +20,23 @@ export function SystemDetailScreen({
   route,
 }: StaticScreenProps<ReactNavigation.RootParamList['SystemDetail']>) {
   const { systemId, tab = 'overview' } = route.params;
+  // A notification can replace `systemId`, and an open sheet must not carry over to that system.
+  return <SystemDetails key={systemId} systemId={systemId} tab={tab} />;
+}
+
+function SystemDetails({ systemId, tab }: { systemId: string; tab: SystemTab }) {
   const navigation = useNavigation();
   const query = useSystem(systemId, { isLive: true });
+  const pointsQuery = usePoints(systemId, { isRefreshEnabled: false });
   const system = query.state === 'ready' ? query.data : undefined;
   const canStartReport = useCurrentUser().role === 'technician' && system !== undefined;
   const [isStartingReport, setIsStartingReport] = useState(false);
   const statusText = useCurrentTime(nowMs =>
-    system ? `${STATUS_APPEARANCE[system.status].label} · ${describeLastSeen(system, nowMs)}` : '',
+    system ? describeHeaderStatus(system, query.isOutdated, nowMs) : '',
   );
 
   const selectTab = (selectedTab: SystemTab) =>
-    navigation.navigate('SystemDetail', { systemId, tab: selectedTab });
+    navigation.dispatch(CommonActions.setParams({ tab: selectedTab }));
   const startReport = () => setIsStartingReport(true);
   // The Overview tab has the name and status in its summary card.
   const headerText =
@@ -59,11 +64,12 @@ export function SystemDetailScreen({
           )
         }
       />
-      <OfflineNotice query={query} />
+      <OfflineNotice
+        query={system && tab === 'live' && pointsQuery.failure ? pointsQuery : query}
+      />
       <QueryContent query={query} subject="this system" skeleton={<SystemSkeleton />}>
         {data => (
           <SystemTabs
-            key={systemId}
             system={data}
             isOutdated={query.isOutdated}
             tab={tab}

@@ -22,13 +22,15 @@ interface SystemSummaryCardProps {
 export function SystemSummaryCard({ system, isOutdated }: SystemSummaryCardProps) {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const { pointsQuery, pointContext } = useLivePoints(system);
+  const { pointsQuery, pointContext } = useLivePoints({ system, isOutdated });
   const { nowMs } = pointContext;
-  const alarms = useAlarms(system.id).data?.items ?? [];
+  const alarmList = useAlarms(system.id).data;
   const { title, detail, pointId } = getSystemHeadline({
     system,
-    points: pointsQuery.data ?? [],
-    alarms,
+    isOutdated,
+    points: pointContext.isOutdated ? [] : (pointsQuery.data ?? []),
+    alarms: alarmList?.items ?? [],
+    hasMoreAlarms: alarmList?.hasMore ?? false,
     nowMs,
   });
   const { label, icon, tone } = STATUS_APPEARANCE[system.status];

@@ -48,7 +48,7 @@ export function SystemTabs({ system, isOutdated, tab, onSelectTab }: SystemTabsP
       <View style={styles.tabControl}>{tabControl}</View>
       {tab === 'documents' && <DocumentList systemId={system.id} />}
       {tab === 'reports' && <ReportList systemId={system.id} />}
-      {tab === 'live' && <LiveTab system={system} />}
+      {tab === 'live' && <LiveTab system={system} isOutdated={isOutdated} />}
     </>
   );
 }

@@ -15,7 +15,15 @@ const ALARM = {
   endedAt: null,
 };
 
-function createHeadline({ status, value = 760, alarms = [], ...systemFields }) {
+function createHeadline({
+  status,
+  value = 760,
+  pointStatus = status,
+  alarms = [],
+  hasMoreAlarms,
+  isOutdated,
+  ...systemFields
+}) {
   const latestReading = { ts: START_TIME, value };
   const point = {
     ...LIMITS,
@@ -27,8 +35,10 @@ function createHeadline({ status, value = 760, alarms = [], ...systemFields }) {
   };
   return getSystemHeadline({
     system: { status, lastSeenAt: START_TIME, stalePointCount: 0, ...systemFields },
-    points: [{ ...point, status: status === 'offline' ? 'warning' : status }],
+    points: [{ ...point, status: pointStatus }],
     alarms,
+    hasMoreAlarms,
+    isOutdated,
     nowMs: NOW_MS,
   });
 }
@@ -47,12 +57,24 @@ it('counts further active alarms', () => {
   expect(createHeadline({ status: 'alarm', value: 900, alarms }).detail).toMatch(/1 more alarm$/);
 });
 
+it('gives a lower bound when active alarms fill the first page', () => {
+  const headline = createHeadline({
+    status: 'alarm',
+    alarms: Array(10).fill(ALARM),
+    hasMoreAlarms: true,
+  });
+
+  expect(headline.detail).toMatch(/at least 9 more alarms$/);
+});
+
 it.each([
   ['Redox went above 880 mV', { status: 'ok', alarms: [ALARM] }],
   ['Redox 700 mV is below 720', { status: 'warning', value: 700 }],
   ['All values within limits', { status: 'ok', alarms: [{ ...ALARM, endedAt: START_TIME }] }],
+  ['All values within limits', { status: 'ok', pointStatus: 'alarm', value: 900 }],
+  ['Last known values within limits', { status: 'ok', isOutdated: true }],
   ['1 sensor silent', { status: 'ok', stalePointCount: 1 }],
-  ['No readings since', { status: 'offline', value: 700 }],
+  ['No readings since', { status: 'offline', pointStatus: 'warning', value: 700 }],
   ['No readings yet', { status: 'offline', lastSeenAt: null }],
 ])('says "%s"', (expectedTitle, fields) => {
   expect(createHeadline(fields).title).toContain(expectedTitle);

@@ -1,6 +1,7 @@
 import { describeAlarmLimit, describeAlarmPeriod } from '../../components/alarms/alarmDisplay';
-import { getDisplayUnit, sortPointsWorstFirst } from '../../components/points/pointDisplay';
-import { describeStalePoints } from '../../components/systems/systemText';
+import { getDisplayUnit } from '../../components/points/pointDisplay';
+import { STATUS_APPEARANCE } from '../../components/statusAppearance';
+import { describeLastSeen, describeStalePoints } from '../../components/systems/systemText';
 import type { Alarm, MeasuringPoint, SystemSummary } from '../../networking/generated/api';
 import { appendUnit, formatCount, formatLimit, formatMeasurement } from '../../utils/numberFormat';
 import { formatDateTime } from '../../utils/timeFormat';
@@ -14,8 +15,12 @@ export interface SystemHeadline {
 
 interface HeadlineInput {
   system: SystemSummary;
+  isOutdated: boolean;
+  /** Empty while their values are outdated. */
   points: readonly MeasuringPoint[];
+  /** The first page of the system's alarms. */
   alarms: readonly Alarm[];
+  hasMoreAlarms: boolean;
   nowMs: number;
 }
 
@@ -35,7 +40,12 @@ function describeViolation(point: MeasuringPoint): string | null {
     : `${point.name} ${valueText} is ${direction} ${appendUnit(formatLimit(limit), unit)}`;
 }
 
-function getAlarmHeadline({ system, points, alarms, nowMs }: HeadlineInput): SystemHeadline | null {
+function getAlarmHeadline({
+  points,
+  alarms,
+  hasMoreAlarms,
+  nowMs,
+}: HeadlineInput): SystemHeadline | null {
   const activeAlarms = alarms.filter(alarm => alarm.endedAt === null);
   const findAlarmingPoint = ({ pointId }: Alarm) =>
     points.find(point => point.id === pointId && point.status === 'alarm');
@@ -44,14 +54,15 @@ function getAlarmHeadline({ system, points, alarms, nowMs }: HeadlineInput): Sys
     return null;
   }
   // An alarm stays active until its point has been within limits for 5 minutes.
-  const point = system.status === 'offline' ? undefined : findAlarmingPoint(alarm);
+  const point = findAlarmingPoint(alarm);
   const period = describeAlarmPeriod(alarm, nowMs);
+  const countPrefix = hasMoreAlarms && activeAlarms.length === alarms.length ? 'at least ' : '';
   return {
     title:
       (point && describeViolation(point)) ?? `${alarm.pointName} went ${describeAlarmLimit(alarm)}`,
     detail:
       activeAlarms.length > 1
-        ? `${period} · ${formatCount(activeAlarms.length - 1, 'more alarm')}`
+        ? `${period} · ${countPrefix}${formatCount(activeAlarms.length - 1, 'more alarm')}`
         : period,
     pointId: alarm.pointId,
   };
@@ -69,8 +80,8 @@ function getOfflineHeadline({ system, nowMs }: HeadlineInput): SystemHeadline | 
     : { title: 'No readings yet', detail: 'Waiting for it to connect' };
 }
 
-function getViolationHeadline({ points, nowMs }: HeadlineInput): SystemHeadline | null {
-  const [point] = sortPointsWorstFirst(points);
+function getViolationHeadline({ system, points, nowMs }: HeadlineInput): SystemHeadline | null {
+  const point = points.find(({ status }) => status === system.status);
   const title = point && describeViolation(point);
   if (!title || !point.latestReading) {
     return null;
@@ -82,16 +93,30 @@ function getViolationHeadline({ points, nowMs }: HeadlineInput): SystemHeadline 
   };
 }
 
+function describeStatus({ system, isOutdated }: HeadlineInput): string {
+  if (system.status === 'ok') {
+    return isOutdated ? 'Last known values within limits' : 'All values within limits';
+  }
+  return `A value ${isOutdated ? 'was' : 'is'} outside its limits`;
+}
+
 /** The most urgent fact about a system. */
 export function getSystemHeadline(input: HeadlineInput): SystemHeadline {
-  const statusText =
-    input.system.status === 'ok' ? 'All values within limits' : 'A value is outside its limits';
   return (
     getAlarmHeadline(input) ??
     getOfflineHeadline(input) ??
     getViolationHeadline(input) ?? {
-      title: describeStalePoints(input.system) ?? statusText,
+      title: describeStalePoints(input.system) ?? describeStatus(input),
       detail: 'See the live values',
     }
   );
+}
+
+export function describeHeaderStatus(
+  system: SystemSummary,
+  isOutdated: boolean,
+  nowMs: number,
+): string {
+  const { label } = STATUS_APPEARANCE[system.status];
+  return isOutdated ? `Last known: ${label}` : `${label} · ${describeLastSeen(system, nowMs)}`;
 }

@@ -28,13 +28,8 @@ export const SystemCard = memo(function SystemCard({
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const isNarrowWindow = useIsNarrowWindow();
-  const { pointsQuery, pointContext } = useLivePoints(system, isVisible);
-  const model = getSystemCardModel({
-    system,
-    isOutdated,
-    points: pointsQuery.data ?? [],
-    pointContext,
-  });
+  const { pointsQuery, pointContext } = useLivePoints({ system, isOutdated, isVisible });
+  const model = getSystemCardModel({ system, isOutdated, pointsQuery, pointContext });
   const ringColor =
     STATUS_FILL_COLORS[isOutdated ? 'neutral' : STATUS_APPEARANCE[system.status].tone];
 
@@ -63,7 +58,8 @@ export const SystemCard = memo(function SystemCard({
       </View>
       {pointsQuery.state === 'loading' && <ValuesSkeleton />}
       {model.values.length > 0 && (
-        <View style={styles.row}>
+        // The card's label includes the values; TalkBack would also stop at each tile.
+        <View aria-hidden style={styles.row}>
           {model.values.map(({ name, valueText, unit, tone, status }, index) => (
             <CompactTile
               key={index}
@@ -79,7 +75,9 @@ export const SystemCard = memo(function SystemCard({
       <View style={styles.row}>
         <ThemedText
           variant="caption"
-          color={system.stalePointCount > 0 && !isOutdated ? 'warning' : 'onSurfaceVariant'}
+          color={
+            system.stalePointCount > 0 && !pointContext.isOutdated ? 'warning' : 'onSurfaceVariant'
+          }
           style={styles.expanded}>
           {model.activityText}
         </ThemedText>

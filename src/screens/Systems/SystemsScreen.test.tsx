@@ -1,14 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/reportScreens';
 import { HOUR_MS } from '../../utils/durations';
 
 const login = DEMO_LOGINS.secondOrganization;
 const LIST_PATHS = /^\/(systems|sync)$/;
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 function expectCardNames(expectedNames) {
   return waitFor(() => {
@@ -42,8 +39,8 @@ it('counts the systems that need attention', async () => {
 it('sorts by name', async () => {
   await renderApp({ login, beforeLaunch: raiseSpaAlarm });
 
-  await pressControl('button', 'Sort');
-  await pressControl('radio', 'Name');
+  await pressControl('Sort');
+  await pressControl('Name', 'radio');
 
   await expectCardNames(['Hotel pool', 'Spa pool']);
 });
@@ -51,7 +48,7 @@ it('sorts by name', async () => {
 it('filters by status', async () => {
   await renderApp({ login, beforeLaunch: raiseSpaAlarm });
 
-  await pressControl('radio', 'OK, 1');
+  await pressControl('OK, 1', 'radio');
 
   await expectCardNames(['Hotel pool']);
 });
@@ -68,9 +65,26 @@ it('clears a search that matches nothing', async () => {
   await renderApp({ login });
   fireEvent.changeText(await screen.findByLabelText('Search systems'), 'boiler');
 
-  await pressControl('button', 'Clear');
+  await pressControl('Clear');
 
   await expectCardNames(['Hotel pool', 'Spa pool']);
+});
+
+it('points to the status filter when it hides the searched system', async () => {
+  await renderApp({ login, beforeLaunch: raiseSpaAlarm });
+  await pressControl('Alarm, 1', 'radio');
+
+  fireEvent.changeText(screen.getByLabelText('Search systems'), 'hotel');
+
+  expect(await screen.findByText('The status filter may be hiding it.')).toBeVisible();
+});
+
+it("hides a card's tiles from the screen reader, which reads the card's label", async () => {
+  await renderApp({ login });
+
+  await screen.findByLabelText(/^Hotel pool.*Chlorine tank/);
+
+  expect(screen.queryByText('Chlorine tank')).toBeNull();
 });
 
 it('says when the account has no systems', async () => {

@@ -12,7 +12,7 @@ import { DEFAULT_CRITERIA } from '../../components/systems/systemIndex';
 import { SystemList } from '../../components/systems/SystemList';
 import { TabHeader } from '../../components/TabHeader';
 import { useSystems } from '../../hooks/useSystems';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/scales';
+import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, SPACING } from '../../theme/scales';
 import { describeFleet, getStatusOptions } from './fleetSummary';
 import { SortButton } from './SortButton';
 import { SystemCard, SystemCardSkeleton } from './SystemCard';
@@ -31,7 +31,9 @@ export function SystemsScreen({ route }: SystemsScreenProps) {
   // Each navigation creates a new `params` object, so a repeated request focuses the field again.
   useEffect(() => {
     if (route.params?.shouldFocusSearch) {
-      searchRef.current?.focus();
+      // A covered screen is detached from the window, where a field cannot open the keyboard.
+      const timer = setTimeout(() => searchRef.current?.focus(), MOTION_DURATION_MS);
+      return () => clearTimeout(timer);
     }
   }, [route.params]);
 

@@ -5,9 +5,10 @@ import {
 } from '../../components/points/pointDisplay';
 import {
   describeLastSeen,
-  describeStalePoints,
+  describeOutdatedValues,
   describeSystemStatus,
 } from '../../components/systems/systemText';
+import type { StoredQuery } from '../../hooks/useStoredQuery';
 import type { MeasuringPoint, SystemSummary } from '../../networking/generated/api';
 import { formatCount } from '../../utils/numberFormat';
 
@@ -16,15 +17,22 @@ const MAX_VALUE_COUNT = 3;
 interface SystemCardInput {
   system: SystemSummary;
   isOutdated: boolean;
-  points: readonly MeasuringPoint[];
+  pointsQuery: StoredQuery<MeasuringPoint[]>;
   pointContext: PointContext;
 }
 
-export function getSystemCardModel({ system, isOutdated, points, pointContext }: SystemCardInput) {
-  const values = sortPointsWorstFirst(points)
+export function getSystemCardModel({
+  system,
+  isOutdated,
+  pointsQuery,
+  pointContext,
+}: SystemCardInput) {
+  const { nowMs } = pointContext;
+  const values = sortPointsWorstFirst(pointsQuery.data ?? [])
     .slice(0, MAX_VALUE_COUNT)
     .map(point => getPointDisplay(point, pointContext));
-  const activityText = describeStalePoints(system) ?? describeLastSeen(system, pointContext.nowMs);
+  const activityText =
+    describeOutdatedValues(system, pointsQuery, nowMs) ?? describeLastSeen(system, nowMs);
   const reportsText =
     system.openReportCount > 0
       ? formatCount(system.openReportCount, 'open report')

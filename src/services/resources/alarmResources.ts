@@ -14,6 +14,13 @@ import { getListRefreshTime } from './listRefreshTime';
 import type { Resource } from './resource';
 import type { WriteGuard } from './writeGuard';
 
+interface AlarmListData {
+  items: LocalAlarm[];
+  hasMore: boolean;
+  /** False until this list has been fetched: the sync stores only active alarms. */
+  isHistoryLoaded: boolean;
+}
+
 export function storeAlarms(transaction: Transaction, claimRow: WriteGuard, alarms: Alarm[]) {
   return writeAlarms(
     transaction,
@@ -39,25 +46,21 @@ export async function deleteEndedAlarms(
   );
 }
 
-export function getAlarmListResource(
-  systemId: string,
-  pointId?: string,
-): Resource<{ items: LocalAlarm[]; hasMore: boolean }> {
+export function getAlarmListResource(systemId: string, pointId?: string): Resource<AlarmListData> {
   const key = ['alarms', systemId, pointId ?? ''];
   const rowKey = key.join('/');
   const filter = { systemIds: [systemId], pointId };
   return {
     key,
     read: async (transaction, rowLimit) => {
-      const refreshedAt = await getListRefreshTime(
-        transaction,
-        await readResponse(transaction, rowKey),
-      );
+      const lastResponse = await readResponse(transaction, rowKey);
+      const refreshedAt = await getListRefreshTime(transaction, lastResponse);
       if (refreshedAt === null) return null;
       const alarms = await listAlarms(transaction, filter, rowLimit + 1);
       const entries = await listEntries(transaction);
       const items = alarms.slice(0, rowLimit).map(alarm => overlayAlarm(alarm, entries));
-      return { data: { items, hasMore: alarms.length > rowLimit }, refreshedAt };
+      const hasMore = alarms.length > rowLimit;
+      return { data: { items, hasMore, isHistoryLoaded: lastResponse !== null }, refreshedAt };
     },
     refresh: async ({ api, clock, database, queries, createWriteGuard }, cursor) => {
       const claimRow = createWriteGuard();

@@ -14,7 +14,7 @@ export function createQueryCache() {
   const client = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', retry: false } },
   });
-  const changeListeners: ((key: ResourceKey) => void)[] = [];
+  const changeListeners = new Set<(key: ResourceKey) => void>();
 
   return {
     client,
@@ -23,9 +23,10 @@ export function createQueryCache() {
       for (const listener of changeListeners) listener(key);
       await client.invalidateQueries({ queryKey: getStoredQueryKey(key) });
     },
-    /** An empty key means that anything may have changed. Lasts as long as the session. */
+    /** An empty key means that anything may have changed. Returns the unsubscribe function. */
     subscribeToStoredChanges: (listener: (key: ResourceKey) => void) => {
-      changeListeners.push(listener);
+      changeListeners.add(listener);
+      return () => changeListeners.delete(listener);
     },
     /** Refetches the matching resources that are on screen, and the others when they next are. */
     requestRefresh: (key: ResourceKey = []) =>
