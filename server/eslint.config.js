@@ -12,5 +12,5 @@ export default defineConfig(
     },
     rules: { eqeqeq: 'error', '@typescript-eslint/no-non-null-assertion': 'error' },
   },
-  { files: ['**/*.test.ts', '*.js'], extends: [typescriptEslint.configs.disableTypeChecked] },
+  { files: ['**/*.test.ts', '**/*.js'], extends: [typescriptEslint.configs.disableTypeChecked] },
 );

@@ -1,8 +1,7 @@
-import type { Content, CustomTableLayout } from 'pdfmake';
+import type { Content } from 'pdfmake';
+import { CELL_PADDING, PANEL_PADDING } from './tableLayouts.js';
 import { COLORS, CONTENT_WIDTH } from './theme.js';
 
-const CELL_PADDING = 7;
-const PANEL_PADDING = 14;
 const COLUMN_GAP = 14;
 const PANEL_CONTENT_WIDTH = CONTENT_WIDTH - 2 * PANEL_PADDING;
 
@@ -33,17 +32,6 @@ export function createSection(heading: string, ...content: Content[]): Content[]
   return [{ ...createHeading(heading), headlineLevel: 1 }, ...content];
 }
 
-function createLayout(horizontalPadding: number, verticalPadding: number): CustomTableLayout {
-  return {
-    hLineWidth: () => 0,
-    vLineWidth: () => 0,
-    paddingLeft: () => horizontalPadding,
-    paddingRight: () => horizontalPadding,
-    paddingTop: () => verticalPadding,
-    paddingBottom: () => verticalPadding - 2,
-  };
-}
-
 export function createPanel(content: Content[], fillColor = COLORS.panel) {
   return {
     table: {
@@ -51,7 +39,7 @@ export function createPanel(content: Content[], fillColor = COLORS.panel) {
       dontBreakRows: true,
       body: [[{ stack: content, fillColor }]],
     },
-    layout: createLayout(PANEL_PADDING, 12),
+    layout: 'panel',
   };
 }
 
@@ -101,10 +89,6 @@ export function createTable(columns: Record<string, number>, rows: Content[][]):
       dontBreakRows: true,
       body: [headerRow, ...rows],
     },
-    layout: {
-      ...createLayout(CELL_PADDING, 6),
-      hLineWidth: lineIndex => (lineIndex > 1 ? 0.5 : 0),
-      hLineColor: () => COLORS.outline,
-    },
+    layout: 'rowDividers',
   };
 }

@@ -4,7 +4,8 @@ import { openSync, type Font } from 'fontkit';
 /** pdfmake lays out only left to right, so these scripts' words would be in the wrong order. */
 const RIGHT_TO_LEFT_PATTERN = /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Nko}]/u;
 const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
-const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
+/** Invisible characters, and the frame of a keycap emoji, which would cover the next character. */
+const OMITTED_PATTERN = /\p{Default_Ignorable_Code_Point}|\u20e3/gu;
 const EXCESS_SPACE_PATTERN = /([ \t]{40})[ \t]+/g;
 /** 100 characters without a space between words. pdfmake's time is quadratic in a word's length. */
 const LONG_WORD_PATTERN = /(?:(?![\p{L}\p{N}.,;:] [\p{L}\p{N}]).){100}/gu;
@@ -22,7 +23,7 @@ function normalizeText(text: string): string {
   return text
     .normalize()
     .replace(LINE_BREAK_PATTERN, '\n')
-    .replace(INVISIBLE_PATTERN, '')
+    .replace(OMITTED_PATTERN, '')
     .replace(EXCESS_SPACE_PATTERN, '$1')
     .replace(LONG_WORD_PATTERN, `$&${ZERO_WIDTH_SPACE}`);
 }
@@ -35,7 +36,7 @@ function loadFontFamily(name: string, normalPath: string, boldPath: string) {
   return { name, files, hasGlyph };
 }
 
-/** Roboto is the text font. DejaVu Sans supplies arrows, ticks and other symbols that it lacks. */
+/** Roboto is the text font. DejaVu Sans supplies the symbols that it lacks, then Noto Emoji. */
 export function loadFonts() {
   const families = [
     loadFontFamily(
@@ -47,6 +48,11 @@ export function loadFonts() {
       'DejaVuSans',
       'dejavu-fonts-ttf/ttf/DejaVuSans.ttf',
       'dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf',
+    ),
+    loadFontFamily(
+      'NotoEmoji',
+      '@fontsource/noto-emoji/files/noto-emoji-emoji-400-normal.woff',
+      '@fontsource/noto-emoji/files/noto-emoji-emoji-500-normal.woff',
     ),
   ];
 

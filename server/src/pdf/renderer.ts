@@ -1,14 +1,14 @@
-import { readFileSync } from 'node:fs';
-import pdfmake, { type Content } from 'pdfmake';
-import { createNote } from './elements.js';
-import { CODE_POINT_STYLE, loadFonts } from './fonts.js';
+import type { Content } from 'pdfmake';
+import type { Logger } from 'pino';
+import { Piscina } from 'piscina';
 import type { Organization } from './organization.js';
-import { COLORS, PAGE_MARGIN } from './theme.js';
 
-const LOGO_URL = new URL('../../assets/logo.svg', import.meta.url);
-const CODE_POINT_NOTE =
-  'Characters that this document cannot show are printed as highlighted Unicode numbers. The original text is in the Doseline app.';
+const WORKER_FILE_NAME = import.meta.url.endsWith('.ts') ? 'workerLoader.js' : 'worker.js';
+const WORKER_IDLE_TIMEOUT_MS = 30_000;
+/** V8 collects garbage sooner under low limits, which keeps the process under 512 MB. */
+const WORKER_HEAP_LIMITS = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 256 };
 
+/** It is copied to a worker thread, so it cannot contain functions. */
 export interface PdfDocument {
   /** Such as "Service report"; printed at the top of every page. */
   documentType: string;
@@ -18,85 +18,24 @@ export interface PdfDocument {
   reference: string;
   /** Users' text must be in a `text` property, where `assignFonts` finds it. */
   content: Content[];
+  /** The files that `image` properties in `content` name. */
+  images?: Record<string, Uint8Array>;
 }
 
 export type PdfRenderer = (document: PdfDocument) => Promise<Uint8Array<ArrayBuffer>>;
 
-function createPageHeader(logoSvg: string, { documentType }: PdfDocument): Content {
-  return {
-    margin: [PAGE_MARGIN - 5, 30, PAGE_MARGIN, 0],
-    columns: [
-      { svg: logoSvg, width: 28 },
-      { text: 'Doseline', fontSize: 14, bold: true, color: COLORS.primary, margin: [2, 7, 0, 0] },
-      {
-        text: documentType,
-        bold: true,
-        fontSize: 11,
-        color: COLORS.secondaryText,
-        alignment: 'right',
-        marginTop: 10,
-      },
-    ],
-  };
-}
-
-function createPageFooter(
-  { reference, organization }: PdfDocument,
-  pageNumber: number,
-  pageCount: number,
-): Content {
-  return {
-    margin: [PAGE_MARGIN, 18, PAGE_MARGIN, 0],
-    fontSize: 8,
-    color: COLORS.secondaryText,
-    columns: [
-      { text: `${reference} · Time zone: ${organization.timeZone}` },
-      { text: `Page ${pageNumber} of ${pageCount}`, alignment: 'right', width: 70 },
-    ],
-  };
-}
-
-export function createPdfRenderer(): PdfRenderer {
-  const logoSvg = readFileSync(LOGO_URL, 'utf8');
-  const { filesByFamily, assignFonts } = loadFonts();
-  const fontPaths = Object.values(filesByFamily).flatMap(files => Object.values(files));
-  pdfmake.setFonts(filesByFamily);
-  pdfmake.setUrlAccessPolicy(() => false);
-  pdfmake.setLocalAccessPolicy(path => fontPaths.includes(path));
-
-  return async document => {
-    const { documentType, organization, title } = document;
-    const content: Content[] = [
-      { text: organization.name, fontSize: 12, bold: true, color: COLORS.primary },
-      {
-        text: title,
-        fontSize: title.length > 80 ? 15 : 21,
-        bold: true,
-        lineHeight: 1,
-        margin: [0, 2, 0, 14],
-      },
-      ...document.content,
-    ];
-    if (assignFonts(content)) content.push(createNote(CODE_POINT_NOTE));
-    const pdf = pdfmake.createPdf({
-      info: {
-        title,
-        subject: documentType,
-        author: organization.name,
-        creator: 'Doseline',
-        producer: 'Doseline',
-      },
-      language: 'en-GB',
-      pageSize: 'A4',
-      pageMargins: [PAGE_MARGIN, 78, PAGE_MARGIN, 54],
-      defaultStyle: { font: 'Roboto', fontSize: 10, lineHeight: 1.15, color: COLORS.text },
-      styles: { [CODE_POINT_STYLE]: { background: COLORS.outline } },
-      header: () => createPageHeader(logoSvg, document),
-      footer: (pageNumber, pageCount) => createPageFooter(document, pageNumber, pageCount),
-      // Keeps a heading on the same page as the start of its section.
-      pageBreakBefore: node => node.headlineLevel === 1 && node.startPosition.verticalRatio > 0.86,
-      content,
-    });
-    return new Uint8Array(await pdf.getBuffer());
-  };
+/**
+ * pdfmake is synchronous: on the main thread, a long document would delay alarm events by seconds.
+ * A single worker thread bounds memory, and releases it when idle.
+ */
+export function createPdfRenderer(logger: Logger): PdfRenderer {
+  const filename = new URL(WORKER_FILE_NAME, import.meta.url).href;
+  const pool = new Piscina<PdfDocument, Uint8Array<ArrayBuffer>>({
+    minThreads: 0,
+    maxThreads: 1,
+    resourceLimits: WORKER_HEAP_LIMITS,
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+  });
+  pool.on('error', (error: unknown) => logger.error({ error }, 'PDF worker thread failed'));
+  return document => pool.run(document, { filename });
 }

@@ -73,20 +73,13 @@ function createLabelSection({ qrCode, name, serialNumber }: System): Content {
       },
     ],
   };
-  const getDashStyle = () => ({ dash: { length: 4, space: 3 } });
-  const getLineWidth = () => 0.5;
   return {
     unbreakable: true,
     stack: [
       createHeading('QR label'),
       {
         table: { body: [[{ stack: [label], margin: LABEL_PADDING }]] },
-        layout: {
-          hLineStyle: getDashStyle,
-          vLineStyle: getDashStyle,
-          hLineWidth: getLineWidth,
-          vLineWidth: getLineWidth,
-        },
+        layout: 'dashedBorder',
       },
       createNote('Cut along the dashed line and fix the label to the system.'),
     ],

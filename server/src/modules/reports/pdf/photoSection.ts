@@ -38,11 +38,11 @@ export async function loadPrintedPhotos(
   return printedPhotos;
 }
 
-export function createPhotoSection(photos: PrintedPhoto[], timeZone: string): Content[] {
+export function createPhotoSection(photos: ReportPhoto[], timeZone: string): Content[] {
   const width = getColumnWidth(GRID);
-  const cells = photos.map(({ jpeg, caption, takenAt }, index): Content => [
+  const cells = photos.map(({ attachmentRef, caption, takenAt }, index): Content => [
     {
-      image: `data:image/jpeg;base64,${jpeg.toString('base64')}`,
+      image: attachmentRef,
       fit: [width, MAX_PRINTED_HEIGHT],
       marginBottom: 4,
     },

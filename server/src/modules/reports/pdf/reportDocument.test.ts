@@ -73,6 +73,7 @@ it.each([
     'Łódź Δοκιμή Насос Cl₂ → 5 m³ ⚠',
   ],
   ['markup and PDF syntax', '<b>x</b> ) Tj \\ {image: "a"}', '<b>x</b> ) Tj \\ {image: "a"}'],
+  ['emoji', 'Fixed 👍 ✅', 'Fixed 👍 ✅'],
   ['a character without a glyph', 'Label 水', 'Label [U+6C34]'],
   ['a note on characters without a glyph', '水', 'printed as highlighted Unicode numbers'],
   ['a word of 19,950 characters', `${'x'.repeat(19_950)} END`, 'x END'],

@@ -85,6 +85,7 @@ export function buildReportDocument({
     organization,
     title: report.title,
     reference: `Report ${report.id}`,
+    images: Object.fromEntries(photos.map(photo => [photo.attachmentRef, photo.jpeg])),
     content: [
       createFieldPanel({
         Customer: system.customerName,
