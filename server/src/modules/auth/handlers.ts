@@ -4,7 +4,7 @@ import { bodyLimit } from 'hono/body-limit';
 import type { Dependencies } from '../../dependencies.js';
 import { createRouter } from '../../http/router.js';
 import { readFormFields } from './formFields.js';
-import { createOAuthServer, GRANT_TYPES } from './oauthServer.js';
+import { CLIENT_ID, createOAuthServer, GRANT_TYPES } from './oauthServer.js';
 import { exchangeCodeRoute, refreshTokensRoute, signOutRoute } from './routes.js';
 import { revokeSession } from './sessions.js';
 
@@ -38,8 +38,9 @@ async function issueTokens(oauthServer: OAuth2Server, context: Context): Promise
     method: context.req.method,
     headers: context.req.header(),
     query: {},
+    // RFC 6749 does not require `client_id` with a refresh token, but the library does.
     // Permissions come from the user's role, so a requested scope is ignored.
-    body: { ...formFields, scope: undefined },
+    body: { client_id: CLIENT_ID, ...formFields, scope: undefined },
   });
   const response = new OAuth2Server.Response();
   try {

@@ -13,7 +13,7 @@ export const tokenRequestSchema = z
 export const refreshRequestSchema = z
   .object({
     grant_type: z.literal('refresh_token'),
-    client_id: z.string(),
+    client_id: z.string().optional(),
     refresh_token: z.string(),
   })
   .openapi('RefreshRequest');

@@ -31,6 +31,12 @@ function advanceClock(durationMs) {
   onTestFinished(() => vi.useRealTimers());
 }
 
+it('refreshes tokens without client_id', async () => {
+  const fields = { grant_type: 'refresh_token', refresh_token: tokens.refresh_token };
+
+  expect((await client.postForm('/auth/refresh', fields)).status).toBe(200);
+});
+
 describe('refresh', () => {
   it('replaces an expired access token', async () => {
     await server.database

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { createListSchema, idSchema, nameSchema, timestampSchema } from '../../http/schemas.js';
+import { createOptionalParameter } from '../optionalParameter.js';
 
 const documentCategorySchema = z.enum(['document', 'log', 'report']).openapi('DocumentCategory');
 
@@ -20,7 +21,7 @@ export const documentSchema = z
 
 export const documentFileQuerySchema = z.object({
   attachmentRef: z
-    .string()
+    .uuid()
     .optional()
     .describe('The expected version. If the file has been replaced since, the response is 409.'),
 });
@@ -31,7 +32,7 @@ export const documentFieldsSchema = z.object({
   systemId: idSchema,
   category: documentCategorySchema,
   title: nameSchema,
-  createdAt: timestampSchema.optional(),
+  createdAt: createOptionalParameter(timestampSchema),
 });
 
 export type SystemDocument = z.infer<typeof documentSchema>;

@@ -28,6 +28,17 @@ it('stores the original unchanged, where the platform can read it', async () => 
   expect((await platformClient.get(`/platform${reportPath}/photos/P-1/file`)).bytes).toEqual(file);
 });
 
+it.each([
+  ['line breaks', 'abc\n'.repeat(50)],
+  ['emoji', '👍'.repeat(200)],
+])('stores a caption of 200 characters with %s as typed', async (_, caption) => {
+  const { technicianClient, reportPath } = await createReportFixture(server);
+
+  const { body } = await uploadPhoto(technicianClient, reportPath, { caption });
+
+  expect(body.caption).toBe(caption);
+});
+
 it('lists photos with the same file name and content separately, in upload order', async () => {
   const { technicianClient, reportPath } = await createReportFixture(server);
 

@@ -16,10 +16,16 @@ export const photoSchema = z
   })
   .openapi('ReportPhoto');
 
+/** `FormData` encodes each line break as CRLF, which would count as two characters. */
+const captionSchema = z.preprocess(
+  (text: string) => text.replaceAll('\r\n', '\n'),
+  createTextSchema(MAX_CAPTION_LENGTH),
+);
+
 export const photoFieldsSchema = z.object({
   id: idSchema,
   takenAt: timestampSchema,
-  caption: createTextSchema(MAX_CAPTION_LENGTH).optional(),
+  caption: captionSchema.optional(),
 });
 
 export const photoParametersSchema = z.object({ id: idSchema, pid: idSchema });

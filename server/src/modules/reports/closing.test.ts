@@ -43,6 +43,18 @@ it('appends report_closed and system_changed', async () => {
   ]);
 });
 
+it.each([
+  [{}, 200],
+  [null, 200],
+  [{ file: 'JVBERi0xLjc=' }, 415],
+])('answers the JSON body %j with %i', async (body, expectedStatus) => {
+  const { platformClient, reportPath } = await createSubmittedFixture();
+
+  const response = await platformClient.post(`/platform${reportPath}/close`, body);
+
+  expect(response.status).toBe(expectedStatus);
+});
+
 it('returns 409 for an open report', async () => {
   const { platformClient, reportPath } = await createReportFixture(server);
 

@@ -1,3 +1,4 @@
+import type { IncomingMessage } from 'node:http';
 import pLimit from 'p-limit';
 import type { Tenant } from '../../database/tenant.js';
 import { hasRequestBody } from '../../http/optionalBody.js';
@@ -14,6 +15,16 @@ import { loadPrintedPhotos } from './pdf/photoSection.js';
 import { buildReportDocument } from './pdf/reportDocument.js';
 import { closeReportRoute } from './routes.js';
 import type { Report } from './schemas.js';
+
+/** Fits `{}` and `null`, which many clients send as the body of a POST without arguments. */
+const MAX_EMPTY_JSON_BYTES = 4;
+
+function hasAttachment(request: IncomingMessage): boolean {
+  const { 'content-type': contentType = '', 'content-length': contentLength } = request.headers;
+  const isEmptyJson =
+    contentType.startsWith('application/json') && Number(contentLength) <= MAX_EMPTY_JSON_BYTES;
+  return hasRequestBody(request) && !isEmptyJson;
+}
 
 export function createReportClosingRouter(
   storage: FileStorage,
@@ -39,7 +50,7 @@ export function createReportClosingRouter(
       getReportForClosing(transaction, context.req.valid('param').id),
     );
     const closedReport = await stageFiles(storage, async staging => {
-      const pdfFile = hasRequestBody(incoming)
+      const pdfFile = hasAttachment(incoming)
         ? (await receivePdfUpload(incoming, storage, staging)).file
         : await staging.writeFile([await limitGeneration(generatePdf, tenant, report)]);
       return tenant.runTransaction(async transaction => {

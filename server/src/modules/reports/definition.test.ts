@@ -46,6 +46,15 @@ describe('POST /reports', () => {
     expect(body.createdAt).toBe(createdAt);
   });
 
+  it('treats a null alarmId and createdAt as omitted', async () => {
+    const { technicianClient, system } = await createReportFixture(server);
+    const input = buildReportInput(system.id, { alarmId: null, createdAt: null });
+
+    const { body } = await technicianClient.post('/reports', input);
+
+    expect(body).toMatchObject({ alarm: null, createdAt: body.updatedAt });
+  });
+
   it('replaces a future createdAt with the current time', async () => {
     const { technicianClient, system } = await createReportFixture(server);
 
@@ -131,6 +140,15 @@ describe('PUT /platform/reports/{id}', () => {
       createdBy: 'Service desk',
       createdByUserId: null,
     });
+  });
+
+  it('treats a null createdAt as omitted', async () => {
+    const { platformClient, system } = await createReportFixture(server);
+    const input = buildReportInput(system.id, { createdAt: null });
+
+    const { body } = await platformClient.put('/platform/reports/R-1', input);
+
+    expect(body).toMatchObject({ id: 'R-1', createdAt: body.updatedAt });
   });
 
   it('keeps findings, done values and photos when it redefines a report', async () => {

@@ -56,7 +56,7 @@ export async function startReport(
 ): Promise<void> {
   const { systemId, alarmId, createdAt } = input;
   await requireSystemIncludingArchived(transaction, systemId);
-  if (alarmId !== undefined) {
+  if (alarmId) {
     const [alarm] = await listAlarmsByIds(transaction, [alarmId]);
     if (!alarm) throw createNotFoundError('alarm', alarmId);
     assertSameSystem('alarm', alarm, systemId);

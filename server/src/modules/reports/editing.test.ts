@@ -20,6 +20,14 @@ describe('PATCH /reports/{id}', () => {
     expect(body).toMatchObject({ findings, firstEditedAt: body.updatedAt });
   });
 
+  it('treats null fields as omitted', async () => {
+    const { technicianClient, reportPath } = await createReportFixture(server);
+    const edited = await technicianClient.patch(reportPath, { findings: 'Dry' });
+    const patch = { findings: null, previousFindings: null, checklist: null };
+
+    expect((await technicianClient.patch(reportPath, patch)).body).toEqual(edited.body);
+  });
+
   it.each([
     ['20,000 characters', 200, 'a'.repeat(20_000)],
     ['20,001 characters', 422, 'a'.repeat(20_001)],

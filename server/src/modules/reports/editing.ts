@@ -6,10 +6,9 @@ import { assertReportStatus, lockOpenReport, lockReport, type ReportRow } from '
 import { isUnchanged, saveReportChanges } from './changes.js';
 import type { ReportPatch } from './schemas.js';
 
-function patchFindings(
-  report: ReportRow,
-  { findings = report.findings, previousFindings = report.findings }: ReportPatch,
-): string {
+function patchFindings(report: ReportRow, patch: ReportPatch): string {
+  const findings = patch.findings ?? report.findings;
+  const previousFindings = patch.previousFindings ?? report.findings;
   if (report.findings !== findings && report.findings !== previousFindings) {
     throw new ApiError(
       409,
@@ -20,12 +19,9 @@ function patchFindings(
   return findings;
 }
 
-function patchChecklist(
-  report: ReportRow,
-  { checklist = [] }: ReportPatch,
-): ReportRow['checklist'] {
+function patchChecklist(report: ReportRow, { checklist }: ReportPatch): ReportRow['checklist'] {
   const itemsByLabel = new Map(report.checklist.map(item => [item.label, item]));
-  for (const item of checklist) {
+  for (const item of checklist ?? []) {
     if (!itemsByLabel.has(item.label)) {
       throw new ApiError(
         422,

@@ -9,6 +9,7 @@ import {
 } from '../../http/schemas.js';
 import { alarmSchema } from '../alarms/schemas.js';
 import { measurementSchema } from '../measurements/schemas.js';
+import { createOptionalParameter } from '../optionalParameter.js';
 import { photoSchema } from '../photos/schemas.js';
 
 const MAX_FINDINGS_LENGTH = 20_000;
@@ -72,10 +73,10 @@ export const reportPageSchema = createPageSchema(reportSchema)
   .openapi('ReportPage');
 
 export const reportQuerySchema = z.object({
-  status: reportStatusSchema.optional(),
-  type: reportTypeSchema.optional(),
-  systemId: idSchema.optional(),
-  cursor: cursorSchema.optional(),
+  status: createOptionalParameter(reportStatusSchema),
+  type: createOptionalParameter(reportTypeSchema),
+  systemId: createOptionalParameter(idSchema),
+  cursor: createOptionalParameter(cursorSchema),
 });
 
 const reportDefinitionSchema = z.object({
@@ -86,23 +87,23 @@ const reportDefinitionSchema = z.object({
 });
 
 export const newReportSchema = reportDefinitionSchema
-  .extend({ id: idSchema, alarmId: idSchema.optional(), createdAt: timestampSchema.optional() })
+  .extend({ id: idSchema, alarmId: idSchema.nullish(), createdAt: timestampSchema.nullish() })
   .openapi('NewReport');
 
 export const platformReportInputSchema = reportDefinitionSchema
-  .extend({ createdBy: nameSchema, createdAt: timestampSchema.optional() })
+  .extend({ createdBy: nameSchema, createdAt: timestampSchema.nullish() })
   .openapi('PlatformReportInput');
 
 export const reportPatchSchema = z
   .object({
-    findings: findingsSchema.optional(),
-    previousFindings: findingsSchema.optional(),
-    checklist: createChecklistSchema(checklistItemSchema).optional(),
+    findings: findingsSchema.nullish(),
+    previousFindings: findingsSchema.nullish(),
+    checklist: createChecklistSchema(checklistItemSchema).nullish(),
   })
   .openapi('ReportPatch');
 
 export const visitTimesSchema = z
-  .object({ arrivedAt: timestampSchema.optional(), finishedAt: timestampSchema.optional() })
+  .object({ arrivedAt: timestampSchema.nullish(), finishedAt: timestampSchema.nullish() })
   .openapi('VisitTimes');
 
 export type Report = z.infer<typeof reportSchema>;

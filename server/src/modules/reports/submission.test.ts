@@ -42,6 +42,15 @@ it.each([
   },
 );
 
+it('treats a null visit time as omitted', async () => {
+  const { technicianClient, reportPath } = await createReportFixture(server);
+  const visitTimes = { arrivedAt: null, finishedAt: getTimestampMinutesAgo(120) };
+
+  const { body } = await submitWithFindings(technicianClient, reportPath, visitTimes);
+
+  expect(body.arrivedAt).toBe(visitTimes.finishedAt);
+});
+
 it.each([
   ['finishedAt', 120],
   ['arrivedAt', -4],

@@ -17,8 +17,8 @@ function resolveVisitTimes(
 ): VisitTimes {
   let arrivedAt = new Date(input.arrivedAt ?? firstEditedAt ?? now);
   let finishedAt = new Date(input.finishedAt ?? now);
-  if (arrivedAt > finishedAt && input.arrivedAt === undefined) arrivedAt = finishedAt;
-  if (arrivedAt > finishedAt && input.finishedAt === undefined) finishedAt = arrivedAt;
+  if (arrivedAt > finishedAt && !input.arrivedAt) arrivedAt = finishedAt;
+  if (arrivedAt > finishedAt && !input.finishedAt) finishedAt = arrivedAt;
 
   if (arrivedAt > finishedAt || finishedAt.getTime() > now.getTime() + MAX_CLOCK_SKEW_MS) {
     throw new ApiError(

@@ -41,6 +41,19 @@ it('stores the email trimmed and in lower case', async () => {
   expect(response.body.email).toBe(`new-${account.email}`);
 });
 
+it.each([
+  ['r&d@example.com', 'R&D@example.com'],
+  ['info@müller.example', 'info@xn--mller-kva.example'],
+  ['info@xn--mller-kva.example', 'info@MÜLLER.example'],
+])('signs in the user with email %s as %s', async (storedEmail, typedEmail) => {
+  const prefix = randomUUID();
+  const { password } = await createAccount(server, { email: prefix + storedEmail });
+
+  const response = await client.submitCredentials({ email: prefix + typedEmail, password });
+
+  expect(response.status).toBe(303);
+});
+
 it('stores the password as an argon2id hash', async () => {
   const { userId } = await createAccount(server);
 
@@ -49,13 +62,16 @@ it('stores the password as an argon2id hash', async () => {
   expect(user.passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
 });
 
-it('keeps the stored password and disabled flag when both are omitted', async () => {
-  const account = await createAccount(server, { disabled: true });
+it.each([undefined, null])(
+  'keeps the stored password and disabled flag when both are %s',
+  async value => {
+    const account = await createAccount(server, { disabled: true });
 
-  await account.updateUser({ displayName: 'Dana Berg' });
+    await account.updateUser({ password: value, disabled: value });
 
-  expect((await client.signIn(account)).error).toBe('access_denied');
-});
+    expect((await client.signIn(account)).error).toBe('access_denied');
+  },
+);
 
 it("returns 409 for the email of another organisation's user", async () => {
   const { email } = await createAccount(server);
@@ -81,6 +97,8 @@ it("does not change another organisation's user of the same id", async () => {
 
 it.each([
   ['email', 'dana.example.com'],
+  ['email', 'jörg@example.com'],
+  ['email', 'dana@example.com/path'],
   ['displayName', '  '],
   ['role', 'administrator'],
   ['password', 'seven77'],

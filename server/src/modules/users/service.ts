@@ -25,8 +25,12 @@ function selectUserRow(transaction: TenantTransaction, userId: string) {
 }
 
 /** Returns undefined when `password` is the stored one, so that repeating a PUT keeps sessions. */
-async function hashChangedPassword(tenant: Tenant, userId: string, password: string | undefined) {
-  if (password === undefined) return undefined;
+async function hashChangedPassword(
+  tenant: Tenant,
+  userId: string,
+  password: UserInput['password'],
+) {
+  if (!password) return undefined;
   const [user] = await tenant.runTransaction(transaction => selectUserRow(transaction, userId));
   if (user?.passwordHash && (await verifyPassword(password, user.passwordHash))) return undefined;
   return hashPassword(password);
@@ -48,12 +52,16 @@ async function upsertUser(
   }
 }
 
-/** Creates or updates a user. An omitted `password` or `disabled` keeps its stored value. */
+/** Creates or updates a user. An omitted or null `password` or `disabled` keeps its stored value. */
 export async function putUser(tenant: Tenant, userId: string, { password, ...fields }: UserInput) {
   const passwordHash = await hashChangedPassword(tenant, userId, password);
   return tenant.runTransaction(async transaction => {
     const [previous] = await selectUserRow(transaction, userId).for('no key update');
-    await upsertUser(transaction, userId, { ...fields, passwordHash });
+    await upsertUser(transaction, userId, {
+      ...fields,
+      passwordHash,
+      disabled: fields.disabled ?? undefined,
+    });
     if (previous) {
       const isPasswordChanged = passwordHash !== undefined;
       // A disabled user's sessions are unusable but kept, so that a refresh can answer 403.
