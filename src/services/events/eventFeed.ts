@@ -61,6 +61,7 @@ export function createEventFeed(
       await advanceCursor(cursor, nextCursor, async () => {
         for (const listener of listeners) await listener(items);
       });
+      if (items.length >= MAX_BATCH_SIZE) await readEvents(0, signal);
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 410)) throw error;
       await advanceCursor(cursor, await fetchLatestCursor(), onCursorExpired);

@@ -16,12 +16,13 @@ export const SESSION_EXPIRED_NOTICE: AlarmNotice = {
   body: 'Your session has ended. Sign in again to receive them.',
 };
 
-/** Displays a notification that no single event causes, if the user receives alarms. */
+/** Displays a notification that no single event causes. Resolves with false if alarms are off. */
 export async function displayAlarmNotice(
   { device, preferences }: SessionContext,
   notice: AlarmNotice,
-): Promise<void> {
-  if (!listEnabledCategories(preferences.getState()).includes('alarms')) return;
+): Promise<boolean> {
+  if (!listEnabledCategories(preferences.getState()).includes('alarms')) return false;
   const isSilent = (await device.notifications.listDisplayedIds()).includes(notice.id);
   await device.notifications.displayNotification({ ...notice, channel: 'alarms', isSilent });
+  return true;
 }

@@ -71,6 +71,20 @@ it('merges alarms that arrive one by one into a summary that sounds once', () =>
   ]);
 });
 
+it('sounds for each of 60 alarms a minute apart, and summarizes all but the latest 8', () => {
+  const tray = createTray();
+  const alarms = createAlarms(60);
+
+  alarms.forEach((event, index) => tray.deliverEvents([event], { time: index * 60_000 }));
+
+  const titles = alarms.map(({ title }) => title);
+  expect(tray.alertTitles).toEqual(titles);
+  expect(tray.listDisplayed().map(({ title }) => title)).toEqual([
+    '52 alarms in 52 systems',
+    ...titles.slice(-8),
+  ]);
+});
+
 it('sounds for a single alarm that follows a summary by a minute', () => {
   const tray = createTray();
   tray.deliverEvents(createAlarms(5));

@@ -3,6 +3,7 @@ import type { FeedEvent, PushCategory } from '../../networking/generated/api';
 import { MINUTE_MS } from '../../utils/durations';
 import {
   applyEventsToRecords,
+  getChannel,
   getNotificationId,
   getSummaryId,
   type NotificationRecord,
@@ -10,8 +11,10 @@ import {
 import { createSummary } from './summary';
 
 /** More than this many within `BURST_WINDOW_MS` become a summary, which sounds once per window. */
-const MAX_SEPARATE_COUNT = 3;
+const MAX_RECENT_COUNT = 3;
 const BURST_WINDOW_MS = MINUTE_MS;
+/** Older records join the summary: Android can drop every new notification once an app shows 24. */
+const MAX_SEPARATE_COUNT = 8;
 
 export interface ChannelState {
   records: NotificationRecord[];
@@ -40,6 +43,21 @@ interface NotificationPlan {
   cancelledIds: string[];
 }
 
+function summarizeOlderRecords(records: NotificationRecord[], separateCount: number) {
+  return records.map((record, index) =>
+    record.isSummarized || index >= records.length - separateCount
+      ? record
+      : { ...record, isSummarized: true },
+  );
+}
+
+function createNotification(record: NotificationRecord, isSilent: boolean): LocalNotification {
+  const { title, body, event } = record;
+  const { systemId, reportId } = event;
+  const id = getNotificationId(record);
+  return { id, channel: getChannel(event), title, body, isSilent, systemId, reportId };
+}
+
 /** Decides what one channel displays after `events`. A dismissed notification never returns. */
 export function planNotifications(input: PlanInput): NotificationPlan {
   const { channel, state, displayedIds, time } = input;
@@ -53,29 +71,16 @@ export function planNotifications(input: PlanInput): NotificationPlan {
   const previousRecords = new Set(
     state.records.filter(record => displayedIds.has(getNotificationId(record))),
   );
-  let records = applyEventsToRecords([...previousRecords], events, time);
+  const updatedRecords = applyEventsToRecords([...previousRecords], events, time);
   const isBurst =
-    records.some(isNew) &&
-    records.filter(record => isRecent(record.receivedAt)).length > MAX_SEPARATE_COUNT;
-  if (isBurst) records = records.map(record => ({ ...record, isSummarized: true }));
+    updatedRecords.some(isNew) &&
+    updatedRecords.filter(record => isRecent(record.receivedAt)).length > MAX_RECENT_COUNT;
+  const records = summarizeOlderRecords(updatedRecords, isBurst ? 0 : MAX_SEPARATE_COUNT);
 
   const changedRecords = records.filter(record => !previousRecords.has(record));
   const notifications = changedRecords
     .filter(record => !record.isSummarized)
-    .map((record): LocalNotification => {
-      const { title, body, event } = record;
-      const id = getNotificationId(record);
-      const isSilent = displayedIds.has(id);
-      return {
-        id,
-        channel,
-        title,
-        body,
-        isSilent,
-        systemId: event.systemId,
-        reportId: event.reportId,
-      };
-    });
+    .map(record => createNotification(record, displayedIds.has(getNotificationId(record))));
 
   const summarizedRecords = records.filter(record => record.isSummarized);
   const hasSummaryChanged =

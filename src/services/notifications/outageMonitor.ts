@@ -29,8 +29,8 @@ export function createOutageMonitor(context: SessionContext) {
       health.status === 'failing' &&
       clock.getTime() - health.startTime >= WARNING_DELAY_MS
     ) {
-      await displayAlarmNotice(context, SERVER_UNREACHABLE_NOTICE);
-      await saveHealth({ status: 'warned' });
+      const isDisplayed = await displayAlarmNotice(context, SERVER_UNREACHABLE_NOTICE);
+      if (isDisplayed) await saveHealth({ status: 'warned' });
     }
   }
 

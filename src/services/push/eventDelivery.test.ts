@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   ALARM_EVENT_FIELDS,
   startNotifiedServices,
@@ -10,6 +11,17 @@ const ALARM_TITLE = ALARM_EVENT_FIELDS.title;
 
 function listAlertTitles(phone) {
   return phone.notificationLog.filter(({ isSilent }) => !isSilent).map(({ title }) => title);
+}
+
+/** Serves the backlog in pages of 500 events, as the real server does. */
+function paginateEvents({ phone, server }) {
+  phone.network.addInterceptor((request, forward) => {
+    const { pathname, searchParams } = new URL(request.url);
+    const offset = Number(searchParams.get('cursor'));
+    const items = server.data.events.slice(offset, offset + 500);
+    if (pathname !== '/events' || items.length === 0) return forward();
+    return Response.json({ items, nextCursor: String(offset + items.length) });
+  });
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -88,18 +100,40 @@ describe('delivery', () => {
         shouldNotify: index % 500 === 0,
       });
     }
-    phone.network.addInterceptor((request, forward) => {
-      const { pathname, searchParams } = new URL(request.url);
-      const offset = Number(searchParams.get('cursor'));
-      const items = server.data.events.slice(offset, offset + 500);
-      if (pathname !== '/events' || items.length === 0) return forward();
-      return Response.json({ items, nextCursor: String(offset + items.length) });
-    });
+    paginateEvents(app);
 
     phone.setState({ networkMode: 'online' });
 
     await waitForLongPoll(app);
     expect(listAlertTitles(phone)).toEqual(['4 alarms in 1 system']);
+  });
+
+  it('reaches an alarm behind 5,000 other events in one background task', async () => {
+    const app = await startNotifiedServices({ phoneState: { platform: 'ios' } });
+    app.phone.setState({ isInForeground: false });
+    for (let index = 0; index < 5000; index += 1) {
+      app.server.appendEvent({ type: 'system_changed', systemId: 'S-100' });
+    }
+    app.server.appendEvent(ALARM_EVENT_FIELDS);
+    paginateEvents(app);
+
+    await app.services.runBackgroundTask();
+
+    expect(listAlertTitles(app.phone)).toEqual([ALARM_TITLE]);
+  });
+
+  it('does not repeat a dismissed alarm while the storage is full', async () => {
+    const { phone, server, session } = await startNotifiedServices();
+    jest.spyOn(console, 'warn').mockImplementation();
+    const { runTransaction } = session.database;
+    await runTransaction(transaction => transaction.run(sql`pragma query_only = true`));
+    server.appendEvent(ALARM_EVENT_FIELDS);
+    await session.events.catchUp();
+    phone.setState({ notifications: [] });
+
+    await session.events.catchUp();
+
+    expect(listAlertTitles(phone)).toEqual([ALARM_TITLE]);
   });
 
   it('syncs and notifies once of the active alarms after a 410', async () => {
@@ -178,6 +212,20 @@ describe('the warning that alarms are not arriving', () => {
     const { phone } = await startOutage(minutes * MINUTE_MS);
 
     expect(listAlertTitles(phone)).toEqual(expectedTitles);
+  });
+
+  it('is displayed when notifications are turned on during a long outage', async () => {
+    const { phone, services } = await startNotifiedServices();
+    services.preferences.setState({ areNotificationsEnabled: false });
+    phone.setState({ networkMode: 'noRoute' });
+    await services.runBackgroundTask();
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 5 * MINUTE_MS);
+    await services.runBackgroundTask();
+
+    services.preferences.setState({ areNotificationsEnabled: true });
+    await services.runBackgroundTask();
+
+    expect(listAlertTitles(phone)).toEqual(['Alarms are not arriving']);
   });
 
   it('is removed when the server answers again', async () => {

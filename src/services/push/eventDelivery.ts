@@ -7,7 +7,7 @@ import {
   SERVER_UNREACHABLE_NOTICE,
   SESSION_EXPIRED_NOTICE,
 } from '../notifications/alarmNotices';
-import { displayEventNotifications } from '../notifications/eventNotifications';
+import { createEventNotifier } from '../notifications/eventNotifications';
 import { createOutageMonitor } from '../notifications/outageMonitor';
 import { runCleanupSteps } from '../session/cleanup';
 import type { SessionContext, SessionEndReason } from '../session/sessionContext';
@@ -68,7 +68,7 @@ export function createEventDelivery(
     }
   }
 
-  pushService.onMessage(events => displayEventNotifications(context, events));
+  pushService.onMessage(createEventNotifier(context));
   feed.subscribe(storedData.applyEvents);
   device.notifications.cancelNotification(SESSION_EXPIRED_NOTICE.id).catch(reportFailure);
   startPolling(context, readFeed, () => void syncAfterCursor().catch(reportFailure));
