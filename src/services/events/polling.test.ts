@@ -1,6 +1,13 @@
+import {
+  ALARM_EVENT_FIELDS,
+  startNotifiedServices,
+  waitForLongPoll,
+} from '../../../dev/testing/eventFeed';
 import { startServices } from '../../../dev/testing/startServices';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { getRetryDelayMs } from './polling';
+
+afterEach(() => jest.useRealTimers());
 
 it.each([
   [1, 1000, 2000],
@@ -27,4 +34,18 @@ it('starts the first sync only once it has a cursor', async () => {
     requests.findIndex(({ path }) => path === '/sync'),
   );
   expect(earlierRequests).toContainEqual(expect.objectContaining({ path: '/events', status: 200 }));
+});
+
+it('needs no timer between a long wait and the next poll', async () => {
+  const app = await startNotifiedServices();
+  const { requests } = app.phone.network;
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  requests.length = 0;
+  app.phone.setState({ isInForeground: false });
+  await waitForLongPoll(app);
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  app.server.appendEvent(ALARM_EVENT_FIELDS);
+
+  await expect(waitForLongPoll(app)).resolves.toBeUndefined();
 });

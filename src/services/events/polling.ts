@@ -29,12 +29,13 @@ export function startPolling(context: SessionContext, readFeed: FeedReader, onRe
     let failureCount = 0;
     let waitSeconds = 0;
     while (!signal.aborted) {
+      // Started before the request: a timer that follows it does not run while the phone sleeps.
+      const minInterval = waitSeconds > 0 ? waitForDelay(MIN_POLL_INTERVAL_MS, signal) : null;
       const isRead = await readFeed(waitSeconds, signal);
       if (signal.aborted) return;
       if (waitSeconds === 0 && (isRead || failureCount === 0)) onResumed();
       failureCount = isRead ? 0 : failureCount + 1;
-      if (!isRead) await waitForDelay(getRetryDelayMs(failureCount), signal);
-      else if (waitSeconds > 0) await waitForDelay(MIN_POLL_INTERVAL_MS, signal);
+      await (isRead ? minInterval : waitForDelay(getRetryDelayMs(failureCount), signal));
       waitSeconds = isRead ? WAIT_SECONDS : 0;
     }
   }

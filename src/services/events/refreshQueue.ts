@@ -9,11 +9,12 @@ import type { SyncScheduler } from '../sync/syncScheduler';
 
 /** More subjects than this are refreshed by one sync. */
 const MAX_BATCH_SIZE = 20;
-const DELAY_PER_SUBJECT_MS = 1000;
-const DELAY_AFTER_SYNC_MS = MINUTE_MS;
+const SYNC_RETRY_DELAY_MS = MINUTE_MS;
 
 interface RefreshQueueOptions {
   settingKey: string;
+  /** The delays between one scheduled batch and the next. */
+  rateLimit: { delayPerSubjectMs: number; delayAfterSyncMs: number };
   /** Undefined for an event that does not concern this queue. */
   getSubjectId: (event: FeedEvent) => string | undefined;
   refreshSubjects: (subjectIds: string[]) => Promise<void>;
@@ -26,6 +27,7 @@ export function createRefreshQueue(
   options: RefreshQueueOptions,
 ) {
   const { database, signal, reportFailure } = context;
+  const { delayPerSubjectMs, delayAfterSyncMs } = options.rateLimit;
   const setting = defineSetting<[subjectId: string, lastEventId: string][]>(options.settingKey);
   const readEntries = async (transaction: Transaction) => new Map(await setting.read(transaction));
 
@@ -34,9 +36,12 @@ export function createRefreshQueue(
     const entries = await readEntries(transaction);
     for (const event of events) {
       const subjectId = options.getSubjectId(event);
-      if (subjectId) entries.set(subjectId, event.id);
+      if (!subjectId) continue;
+      entries.delete(subjectId);
+      entries.set(subjectId, event.id);
     }
-    await setting.write(transaction, [...entries]);
+    // The newest subjects suffice to require a sync, which refreshes the older ones too.
+    await setting.write(transaction, [...entries].slice(-(MAX_BATCH_SIZE + 1)));
   }
 
   /** Resolves with the delay that must precede the next scheduled batch. */
@@ -45,7 +50,7 @@ export function createRefreshQueue(
     if (batch.size === 0) return 0;
     const needsSync = batch.size > MAX_BATCH_SIZE;
     if (!needsSync) await options.refreshSubjects([...batch.keys()]);
-    else if (!(await sync.syncAfterRunning())) return DELAY_AFTER_SYNC_MS;
+    else if (!(await sync.syncAfterRunning())) return SYNC_RETRY_DELAY_MS;
 
     await database.runTransaction(async transaction => {
       const entries = [...(await readEntries(transaction))];
@@ -54,12 +59,12 @@ export function createRefreshQueue(
         entries.filter(([subjectId, eventId]) => batch.get(subjectId) !== eventId),
       );
     });
-    return needsSync ? DELAY_AFTER_SYNC_MS : batch.size * DELAY_PER_SUBJECT_MS;
+    return needsSync ? delayAfterSyncMs : batch.size * delayPerSubjectMs;
   });
 
   /** Never rejects. The subjects of a failed batch stay queued. */
   const scheduleBatch = createCoalescedTask(async () => {
-    const delayMs = (await processBatch().catch(reportFailure)) ?? DELAY_PER_SUBJECT_MS;
+    const delayMs = (await processBatch().catch(reportFailure)) ?? delayPerSubjectMs;
     if (delayMs > 0) await waitForDelay(delayMs, signal);
   });
 

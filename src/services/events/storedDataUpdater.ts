@@ -1,5 +1,6 @@
 import { isNotFoundError } from '../../networking/errors';
 import type { FeedEvent } from '../../networking/generated/api';
+import { MINUTE_MS } from '../../utils/durations';
 import { getAlarmListResource } from '../resources/alarmResources';
 import { refreshReports } from '../resources/reportResource';
 import type { Resource } from '../resources/resource';
@@ -14,6 +15,10 @@ import type { SyncScheduler } from '../sync/syncScheduler';
 import { createQueryRefresher } from './queryRefresher';
 import { createRefreshQueue } from './refreshQueue';
 import { createStatusWriter } from './systemStatuses';
+
+const REPORT_RATE_LIMIT = { delayPerSubjectMs: 1000, delayAfterSyncMs: MINUTE_MS };
+/** Readings cause these events, continuously in a large organisation. */
+const SYSTEM_RATE_LIMIT = { delayPerSubjectMs: 3000, delayAfterSyncMs: 15 * MINUTE_MS };
 
 /** Also refreshes the system list when one of `systemIds` is new or archived. */
 async function refreshSystems(
@@ -42,17 +47,20 @@ export function createStoredDataUpdater(context: SessionContext, sync: SyncSched
   const refreshQueries = createQueryRefresher(context);
   const reportQueue = createRefreshQueue(context, sync, {
     settingKey: 'outdatedReports',
+    rateLimit: REPORT_RATE_LIMIT,
     getSubjectId: event => event.reportId,
     refreshSubjects: reportIds => refreshReports(context, reportIds),
   });
   const alarmQueue = createRefreshQueue(context, sync, {
     settingKey: 'outdatedAlarmLists',
+    rateLimit: SYSTEM_RATE_LIMIT,
     getSubjectId: ({ type, systemId }) => (type.startsWith('alarm_') ? systemId : undefined),
     refreshSubjects: systemIds =>
       refreshSystems(context, systemIds, [getPointListResource, getAlarmListResource]),
   });
   const systemQueue = createRefreshQueue(context, sync, {
     settingKey: 'outdatedSystems',
+    rateLimit: SYSTEM_RATE_LIMIT,
     // Closing a report adds its PDF to the system's documents.
     getSubjectId: ({ type, systemId }) =>
       type === 'system_changed' || type === 'report_closed' ? systemId : undefined,

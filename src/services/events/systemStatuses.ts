@@ -2,9 +2,10 @@ import type { Transaction } from '../../database/database';
 import { writeResponses, type ResponseRow } from '../../database/responseRepository';
 import type { FeedEvent, SystemStatus } from '../../networking/generated/api';
 import { getSystemListResource, getSystemResource } from '../resources/systemResources';
+import type { WriteGuard } from '../resources/writeGuard';
 import type { SessionContext } from '../session/sessionContext';
 
-/** A claim discards the response in flight. Claiming for every event of a busy fleet would discard all. */
+/** A claim discards the response in flight, so claims for frequent events would discard all. */
 const MIN_CLAIM_INTERVAL_MS = 15_000;
 
 async function createChangedRows(transaction: Transaction, statuses: Map<string, SystemStatus>) {
@@ -28,12 +29,17 @@ async function createChangedRows(transaction: Transaction, statuses: Map<string,
   return rows;
 }
 
-/** Returns a function that writes the events' statuses to the stored list and systems. */
-export function createStatusWriter({ database, queries, createWriteGuard }: SessionContext) {
+/**
+ * Returns a function that writes the events' statuses to the stored list and systems. Each write
+ * replaces the whole list, so in the background it is deferred until the app is in the foreground.
+ */
+export function createStatusWriter(context: SessionContext) {
+  const { database, queries, signal, createWriteGuard, reportFailure } = context;
+  const { lifecycle } = context.device;
   const claimTimes = new Map<string, number>();
+  const pendingStatuses = new Map<string, SystemStatus>();
 
-  function claimRows(rows: ResponseRow[]) {
-    const claimRow = createWriteGuard();
+  function claimRows(claimRow: WriteGuard, rows: ResponseRow[]) {
     for (const { key } of rows) {
       if (Date.now() - (claimTimes.get(key) ?? 0) < MIN_CLAIM_INTERVAL_MS) continue;
       claimTimes.set(key, Date.now());
@@ -41,11 +47,14 @@ export function createStatusWriter({ database, queries, createWriteGuard }: Sess
     }
   }
 
-  return async (events: FeedEvent[]): Promise<void> => {
-    const statuses = new Map(events.map(event => [event.systemId, event.systemStatus]));
+  async function writePendingStatuses() {
+    if (!lifecycle.isInForeground() || pendingStatuses.size === 0) return;
+    const statuses = new Map(pendingStatuses);
+    pendingStatuses.clear();
+    const claimRow = createWriteGuard();
     const hasChanged = await database.runTransaction(async transaction => {
       const rows = await createChangedRows(transaction, statuses);
-      claimRows(rows);
+      claimRows(claimRow, rows);
       await writeResponses(transaction, rows);
       return rows.length > 0;
     });
@@ -54,5 +63,13 @@ export function createStatusWriter({ database, queries, createWriteGuard }: Sess
       queries.publishStoredChange(['systems']),
       queries.publishStoredChange(['system']),
     ]);
+  }
+
+  const unsubscribe = lifecycle.subscribe(() => void writePendingStatuses().catch(reportFailure));
+  signal.addEventListener('abort', unsubscribe);
+
+  return (events: FeedEvent[]): Promise<void> => {
+    for (const { systemId, systemStatus } of events) pendingStatuses.set(systemId, systemStatus);
+    return writePendingStatuses();
   };
 }
