@@ -24,17 +24,17 @@ function createRequest(config: InternalAxiosRequestConfig<BodyInit>): Request {
   return new Request(axios.getUri(config), { method, headers, body: config.data });
 }
 
-/** Sends axios requests over the phone's network. As on Android, `timeout` covers the upload. */
-export function createFakeHttpAdapter({ phone, signal, createNativeCall }: Launch): AxiosAdapter {
+/** Sends axios requests over the phone's network. */
+export function createFakeHttpAdapter({ phone, signal }: Launch): AxiosAdapter {
   async function sendRequest(
     config: InternalAxiosRequestConfig<BodyInit>,
-    timeoutSignal: AbortSignal,
+    requestSignal: AbortSignal,
   ): Promise<AxiosResponse> {
+    requestSignal.throwIfAborted();
     const request = createRequest(config);
-    const callerSignals = config.signal ? [config.signal as AbortSignal] : [];
     const chunks: Bytes[] = [];
     const { status, statusText, headers } = await phone.network.sendRequest(request, {
-      signal: AbortSignal.any([signal, timeoutSignal, ...callerSignals]),
+      signal: requestSignal,
       onChunk: chunk => chunks.push(chunk),
       onUploadProgress: (loaded, total) =>
         config.onUploadProgress?.({
@@ -45,35 +45,25 @@ export function createFakeHttpAdapter({ phone, signal, createNativeCall }: Launc
           lengthComputable: true,
         }),
     });
-    const body = new Blob(chunks);
-    const data = await (config.responseType === 'arraybuffer' ? body.arrayBuffer() : body.text());
+    const data = await new Blob(chunks).text();
     return { status, statusText, headers: Object.fromEntries(headers), data, config, request };
   }
 
-  const settleRequest = createNativeCall(async (config: InternalAxiosRequestConfig<BodyInit>) => {
-    const timeout = new AbortController();
-    const timer = config.timeout ? setTimeout(() => timeout.abort(), config.timeout) : undefined;
-    const response = await sendRequest(config, timeout.signal)
-      .catch((error: unknown) => {
-        if (timeout.signal.aborted) {
-          const message = `timeout of ${config.timeout}ms exceeded`;
-          throw new AxiosError(message, AxiosError.ECONNABORTED, config);
-        }
+  return async (config: InternalAxiosRequestConfig<BodyInit>) => {
+    // Termination rejects a request too, so that the caller clears its timers.
+    const requestSignal = config.signal
+      ? AbortSignal.any([signal, config.signal as AbortSignal])
+      : signal;
+    const response = await rejectOnAbort(sendRequest(config, requestSignal), requestSignal).catch(
+      (error: unknown) => {
         throw AxiosError.from(error, AxiosError.ERR_NETWORK, config);
-      })
-      .finally(() => clearTimeout(timer));
+      },
+    );
 
     const { status } = response;
     if (config.validateStatus?.(status) ?? true) return response;
     const code = status < 500 ? AxiosError.ERR_BAD_REQUEST : AxiosError.ERR_BAD_RESPONSE;
     const message = `Request failed with status code ${status}`;
     throw new AxiosError(message, code, config, response.request, response);
-  });
-
-  // An abort rejects even after termination, so that the caller clears its timers. axios turns that
-  // rejection into a CanceledError.
-  return (config: InternalAxiosRequestConfig<BodyInit>) =>
-    config.signal
-      ? rejectOnAbort(settleRequest(config), config.signal as AbortSignal)
-      : settleRequest(config);
+  };
 }

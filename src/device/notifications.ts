@@ -21,6 +21,7 @@ export interface Notifications {
   displayNotification: (notification: LocalNotification) => Promise<void>;
   listDisplayedIds: () => Promise<string[]>;
   cancelNotification: (id: string) => Promise<void>;
+  /** Also discards a press that no subscriber has received yet. */
   cancelAllNotifications: () => Promise<void>;
   /** Reports each press once, including the one that launched the app. */
   subscribeToPresses: (onPress: (target: NotificationTarget) => void) => () => void;

@@ -102,8 +102,6 @@ export function createApi(client: HttpClient, runAuthorized: Authorizer, downloa
     putPushRegistration: (body: Schema.PushRegistration) =>
       sendRequest({ method: 'PUT', path: '/push/registration', body }),
     deletePushRegistration: () => sendRequest({ method: 'DELETE', path: '/push/registration' }),
-    revokeSession: (timeoutMs: number) =>
-      sendRequest({ method: 'POST', path: '/auth/sign-out', timeoutMs }),
     /** Rejects with status 409 when the file has been replaced since it was listed. */
     downloadDocument: ({ id, attachmentRef }: Schema.SystemDocument, options: DownloadOptions) =>
       downloadFile(`/documents/${id}/file?attachmentRef=${attachmentRef}`, options),

@@ -11,9 +11,9 @@ export type Authorizer = <Result>(
 interface AuthorizerOptions {
   client: HttpClient;
   initialTokens: Tokens;
-  saveTokens: (tokens: Tokens) => Promise<void>;
+  saveTokens?: (tokens: Tokens) => Promise<void>;
   /** Not called for a timeout, 429 or 5xx, which keep the session. */
-  onRefreshRejected: () => void;
+  onRefreshRejected?: () => void;
 }
 
 export function createAuthorizer(options: AuthorizerOptions): Authorizer {
@@ -23,10 +23,10 @@ export function createAuthorizer(options: AuthorizerOptions): Authorizer {
     try {
       const newTokens = await exchangeRefreshToken(options.client, tokens.refreshToken);
       // Saved before use: the server revokes a session whose stored token is two rotations old.
-      await options.saveTokens(newTokens);
+      await options.saveTokens?.(newTokens);
       tokens = newTokens;
     } catch (error) {
-      if (isRejection(error)) options.onRefreshRejected();
+      if (isRejection(error)) options.onRefreshRejected?.();
       throw error;
     }
   });

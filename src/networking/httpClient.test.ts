@@ -42,6 +42,12 @@ it.each(['connectionError', 'lostResponse', 'interruptedBody'])(
   },
 );
 
+it("rejects a proxy's HTML page that has status 200 with ConnectionError", async () => {
+  const { requestSystems } = createClient(() => new Response('<h1>Maintenance</h1>'));
+
+  await expect(requestSystems()).rejects.toThrow(ConnectionError);
+});
+
 it("aborts a pending request with the client's signal", async () => {
   const controller = new AbortController();
   const { requestSystems } = createClient(() => new Promise(() => controller.abort()), {

@@ -70,6 +70,10 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
               }),
           }),
       );
+      // axios leaves a body that is not JSON, such as a proxy's page, as a string.
+      if (typeof response.data === 'string' && response.data !== '') {
+        throw new ConnectionError(`${request.method} ${request.path}: the body is not JSON`);
+      }
       const dateHeader: unknown = response.headers.date;
       if (typeof dateHeader === 'string') options.onServerDate?.(dateHeader, startTime);
       return response.data;

@@ -51,7 +51,6 @@ export function exchangeRefreshToken(client: HttpClient, refreshToken: string): 
   });
 }
 
-/** Checks the body too, because a captive portal answers every request with 200. */
 export function checkServerHealth(client: HttpClient): Promise<boolean> {
   return client
     .sendRequest<Health>({ method: 'GET', path: '/health' })

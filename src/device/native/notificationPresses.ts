@@ -1,9 +1,9 @@
 import notifee, { EventType, type Event, type Notification } from '@notifee/react-native';
-import type { Notifications, NotificationTarget } from '../notifications';
+import type { NotificationTarget } from '../notifications';
 import { decodeTarget, getDisplayKey } from './notificationData';
 
 /** Must run while the bundle loads: Android delivers a background press without mounting the UI. */
-export function listenForPresses(): Notifications['subscribeToPresses'] {
+export function listenForPresses() {
   const listeners = new Set<(target: NotificationTarget) => void>();
   const pressedKeys = new Set<string>();
   let pendingTarget: NotificationTarget | null = null;
@@ -29,12 +29,21 @@ export function listenForPresses(): Notifications['subscribeToPresses'] {
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)));
 
-  return onPress => {
-    listeners.add(onPress);
-    if (pendingTarget) emitTarget(pendingTarget);
-    void notifee.getInitialNotification().then(initial => {
-      if (initial) handlePress(initial.notification);
-    });
-    return () => listeners.delete(onPress);
+  async function handleInitialPress(): Promise<void> {
+    const initial = await notifee.getInitialNotification();
+    if (initial) handlePress(initial.notification);
+  }
+
+  return {
+    subscribe: (onPress: (target: NotificationTarget) => void) => {
+      listeners.add(onPress);
+      if (pendingTarget) emitTarget(pendingTarget);
+      void handleInitialPress();
+      return () => listeners.delete(onPress);
+    },
+    discardPendingPress: async () => {
+      await handleInitialPress();
+      pendingTarget = null;
+    },
   };
 }

@@ -9,6 +9,7 @@ function loadNotifications(platform) {
   const nativeModule = {
     addListener: jest.fn(),
     removeListeners: jest.fn(),
+    cancelDisplayedNotifications: jest.fn().mockResolvedValue(),
     createChannel: jest.fn().mockResolvedValue(),
     displayNotification: jest.fn().mockResolvedValue(),
     getDisplayedNotifications: jest.fn(),
@@ -138,6 +139,14 @@ describe('subscribeToPresses', () => {
     fixture.emitPress(notification);
 
     expect(await fixture.collectPresses()).toEqual([TARGET]);
+  });
+
+  it('omits the press that launched the app after cancelAllNotifications', async () => {
+    fixture.nativeModule.getInitialNotification.mockResolvedValue({ notification });
+
+    await fixture.notifications.cancelAllNotifications();
+
+    expect(await fixture.collectPresses()).toEqual([]);
   });
 
   it("ignores a press on the foreground service's notification", async () => {

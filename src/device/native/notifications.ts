@@ -67,6 +67,7 @@ async function displayNotification(notification: LocalNotification): Promise<voi
 }
 
 export function createNotifications(): Notifications {
+  const presses = listenForPresses();
   return {
     displayNotification,
     async listDisplayedIds() {
@@ -76,8 +77,11 @@ export function createNotifications(): Notifications {
       );
     },
     cancelNotification: id => notifee.cancelDisplayedNotification(id),
-    // Android exempts the notification of a running foreground service.
-    cancelAllNotifications: () => notifee.cancelDisplayedNotifications(),
-    subscribeToPresses: listenForPresses(),
+    async cancelAllNotifications() {
+      // Android exempts the notification of a running foreground service.
+      await notifee.cancelDisplayedNotifications();
+      await presses.discardPendingPress();
+    },
+    subscribeToPresses: presses.subscribe,
   };
 }

@@ -70,13 +70,7 @@ export async function createSessionContext(
       connection.recordResponse();
     },
   });
-  // Through `client`, a captive portal's answer to the probe would count as the server's.
-  const probeClient = createHttpClient({ serverUrl, httpAdapter, signal });
-  const connection = createConnection(
-    device.connectivity,
-    () => checkServerHealth(probeClient),
-    signal,
-  );
+  const connection = createConnection(device.connectivity, () => checkServerHealth(client), signal);
   const runAuthorized = createAuthorizer({
     client,
     initialTokens: credentials.tokens,

@@ -118,7 +118,7 @@ describe('signIn with an open session', () => {
 
     await signInAs(app, DEMO_LOGINS.technician);
 
-    expect(app.server.data.sessions).not.toContain(previousServerSession);
+    await waitUntil(() => expect(app.server.data.sessions).not.toContain(previousServerSession));
     await waitUntil(() => expect(getUploadedPhotos(app.server)).toHaveLength(2));
   });
 
@@ -153,12 +153,14 @@ describe('signIn with an open session', () => {
     preferences.setState({ biometricLock: 'on', hasPhotoLibraryConsent: true, theme: 'dark' });
     app.server.appendEvent(ALARM_EVENT_FIELDS);
     await waitForLongPoll(app);
+    app.phone.setState({ pendingPress: { channel: 'alarms', systemId: 'S-100' } });
 
     await signInAs(app, DEMO_LOGINS.secondOrganization);
 
     expect(app.phone.disk.listFilePaths().join()).not.toContain(app.session.directories.persistent);
     expect(app.phone.getState()).toMatchObject({
       notifications: [],
+      pendingPress: null,
       foregroundServiceNotice: null,
     });
     expect(preferences.getState()).toMatchObject({
@@ -171,12 +173,13 @@ describe('signIn with an open session', () => {
 });
 
 describe('signOut', () => {
-  it('revokes the session, and with it the push registration', async () => {
+  it('revokes the session and its push registration despite an expired access token', async () => {
     const { server, services } = await startNotifiedServices();
+    server.expireAccessTokens();
 
     await services.sessionManager.signOut();
 
-    expect(server.data.sessions).toEqual([]);
+    await waitUntil(() => expect(server.data.sessions).toEqual([]));
   });
 
   it.each(['online', 'offline', 'unresponsive'])(
@@ -202,6 +205,26 @@ describe('signOut', () => {
       });
     },
   );
+
+  it('leaves nothing when the app is killed while the server does not answer', async () => {
+    const { phone, services, relaunch } = await startSyncedServices('unresponsive');
+    void services.sessionManager.signOut();
+    await waitUntil(() => phone.network.requests.some(({ path }) => path === '/auth/sign-out'));
+
+    const { session } = await relaunch();
+
+    expect(session).toBeNull();
+    expect(phone.disk.listFilePaths()).toEqual([]);
+  });
+
+  it('deletes a photo that the camera has left in the cache directory', async () => {
+    const { phone, services } = await startSyncedServices();
+    phone.disk.writeFile(`${phone.disk.getCacheDirectory()}/capture.jpg`, new Uint8Array(1));
+
+    await services.sessionManager.signOut();
+
+    expect(phone.disk.listFilePaths()).toEqual([]);
+  });
 
   it('completes when the keychain entry cannot be deleted', async () => {
     const { phone, services, relaunch } = await startSyncedServices();

@@ -1,6 +1,5 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { waitForDelay } from '../../utils/delay';
 import { createSingleFlight } from '../../utils/singleFlight';
 import { assignPreferences } from '../preferences';
 import { runCleanupSteps } from './cleanup';
@@ -9,12 +8,15 @@ import {
   type Credentials,
   type ExpiredSession,
 } from './credentialStorage';
+import { requestRevocation } from './revocation';
 import { openSession, type Session, type SessionOptions } from './session';
 import { classifySignInError, requestCredentials, type SignInFailure } from './signIn';
-import { countUnsentWork, deleteOtherUsersData, getUserKey } from './userDirectories';
-
-/** Sign out must not wait long for an unreachable server. */
-const REVOCATION_TIMEOUT_MS = 4000;
+import {
+  clearCacheDirectory,
+  countUnsentWork,
+  deleteOtherUsersData,
+  getUserKey,
+} from './userDirectories';
 
 export type SessionState =
   | { phase: 'loading' }
@@ -27,14 +29,6 @@ export type SessionManagerOptions = Omit<
   SessionOptions,
   'credentials' | 'credentialStorage' | 'onRefreshRejected'
 >;
-
-/** The timeout also covers a token refresh that precedes the request. */
-function revokeSession({ api, signal, reportFailure }: Session): Promise<void> {
-  return Promise.race([
-    api.revokeSession(REVOCATION_TIMEOUT_MS).catch(reportFailure),
-    waitForDelay(REVOCATION_TIMEOUT_MS, signal),
-  ]);
-}
 
 export function createSessionManager(options: SessionManagerOptions) {
   const { device, preferences } = options;
@@ -83,18 +77,23 @@ export function createSessionManager(options: SessionManagerOptions) {
     }
   }
 
-  async function endSession(session: Session, reason: 'replaced' | 'signedOut') {
+  /** `deletionSteps` precede the request, so that no local data waits for an unreachable server. */
+  async function endSession(
+    session: Session,
+    reason: 'replaced' | 'signedOut',
+    deletionSteps: (() => Promise<void>)[] = [],
+  ) {
     setState({ phase: 'loading' });
-    await revokeSession(session);
     await session.closeSession(reason);
+    const credentials = await credentialStorage.loadCredentials().catch(console.warn);
+    await runCleanupSteps([credentialStorage.deleteCredentials, ...deletionSteps]);
+    if (credentials) requestRevocation(options, credentials.tokens);
+    setState({ phase: 'signedOut', expiredSession: null });
   }
 
   async function replaceSession(credentials: Credentials) {
     const lockedSession = getSession();
-    if (lockedSession) {
-      await endSession(lockedSession, 'replaced');
-      setState({ phase: 'signedOut', expiredSession: null });
-    }
+    if (lockedSession) await endSession(lockedSession, 'replaced');
     await credentialStorage.saveCredentials(credentials);
     await runCleanupSteps([() => deleteOtherUsersData(device, credentials.user)]);
     await startSession(credentials);
@@ -131,13 +130,10 @@ export function createSessionManager(options: SessionManagerOptions) {
   async function signOut() {
     const session = getSession();
     if (!session) return;
-    await endSession(session, 'signedOut');
-    await runCleanupSteps([
-      credentialStorage.deleteCredentials,
+    await endSession(session, 'signedOut', [
       () => device.fileSystem.deletePath(session.directories.persistent),
-      () => device.fileSystem.deletePath(session.directories.cache),
+      () => clearCacheDirectory(device.fileSystem),
     ]);
-    setState({ phase: 'signedOut', expiredSession: null });
   }
 
   return {

@@ -4,6 +4,7 @@ import type { Device } from '../../device/device';
 import type { FileSystem } from '../../device/fileSystem';
 import type { User } from '../../networking/generated/api';
 import { listDraftPhotos } from '../photos/draftRecords';
+import { runCleanupSteps } from './cleanup';
 
 export interface UserDirectories {
   /** The database, queued photos, thumbnails and downloads. */
@@ -41,6 +42,15 @@ export async function countUnsentWork(
   } finally {
     await database.close();
   }
+}
+
+/** The camera, the photo picker and the image encoder write outside the user's own directory. */
+export async function clearCacheDirectory(fileSystem: FileSystem): Promise<void> {
+  const { cacheDirectory } = fileSystem;
+  const names = await fileSystem.listDirectory(cacheDirectory);
+  await runCleanupSteps(
+    names.map(name => () => fileSystem.deletePath(`${cacheDirectory}/${name}`)),
+  );
 }
 
 /** Deletes the data of every user but `currentUser`, unless it holds unsent work. */
