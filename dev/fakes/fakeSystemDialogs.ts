@@ -2,6 +2,7 @@ import type { Biometrics } from '../../src/device/biometrics';
 import type { Permissions } from '../../src/device/permissions';
 import type { PhotoPicker } from '../../src/device/photoPicker';
 import type { ShareSheet } from '../../src/device/shareSheet';
+import { waitForever } from './abortable';
 import { getFileName, isWithinDirectory } from './disk';
 import type { Launch } from './launch';
 
@@ -11,7 +12,9 @@ export function createFakeBiometrics({ phone, createNativeCall }: Launch): Biome
   return {
     getSensorState: createNativeCall(() => phone.getState().sensorState),
     showPrompt: createNativeCall(async message => {
-      if (phone.getState().sensorState.status !== 'available') return 'failed';
+      const { sensorState, isInForeground, platform } = phone.getState();
+      if (!isInForeground) return platform === 'android' ? waitForever() : 'failed';
+      if (sensorState.status !== 'available') return 'failed';
       for (let count = 0; count < MAX_FINGER_ATTEMPT_COUNT; count += 1) {
         const attempt = await phone.prompts.finger.open({ message, rejectedAttemptCount: count });
         if (attempt === 'match') return 'passed';

@@ -8,5 +8,6 @@ export type BiometricResult = 'passed' | 'cancelled' | 'failed';
 
 export interface Biometrics {
   getSensorState: () => Promise<SensorState>;
+  /** Call in the foreground only. Otherwise it never settles on Android, and fails on iOS. */
   showPrompt: (message: string) => Promise<BiometricResult>;
 }

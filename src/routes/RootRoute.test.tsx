@@ -26,6 +26,15 @@ describe('the biometric lock', () => {
     expect(await findHome()).toBeOnTheScreen();
   });
 
+  it('prompts on return when the user left the app during its launch', async () => {
+    const { phone } = await launchLockedApp(phone => phone.setState({ isInForeground: false }));
+    await screen.findByRole('img', { name: 'Doseline' });
+
+    phone.setState({ isInForeground: true });
+
+    expect(await findHome()).toBeOnTheScreen();
+  });
+
   it('locks a new activity of a running process again', async () => {
     const { phone, services } = await launchLockedApp(() => {});
     await findHome();
