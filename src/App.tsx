@@ -2,7 +2,6 @@ import { useSyncExternalStore } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { RenderErrorFallback } from './components/RenderErrorFallback';
 import { SnackbarProvider } from './components/Snackbar';
 import { ServicesContext } from './hooks/useServices';
@@ -12,14 +11,14 @@ import { ThemeProvider } from './theme/ThemeProvider';
 
 export function App({ services }: { services: Services }) {
   const { appearance } = services.device;
-  const theme = useStore(services.preferences, preferences => preferences.theme);
-  const deviceColorScheme = useSyncExternalStore(appearance.subscribe, appearance.getColorScheme);
+  // `createServices` applies the user's theme as the override of `appearance`.
+  const colorScheme = useSyncExternalStore(appearance.subscribe, appearance.getColorScheme);
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ServicesContext value={services}>
-          <ThemeProvider colorScheme={theme === 'system' ? deviceColorScheme : theme}>
+          <ThemeProvider colorScheme={colorScheme}>
             <ErrorBoundary FallbackComponent={RenderErrorFallback}>
               <SnackbarProvider>
                 <RootRoute />
