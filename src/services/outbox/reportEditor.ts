@@ -81,7 +81,12 @@ export function createReportEditor(context: SessionContext, outbox: Outbox) {
     });
   }
 
-  async function addPhoto(reportId: string, { path, caption, takenAt }: NewPhoto): Promise<void> {
+  /** `onEnqueued` runs in the transaction that queues the photo. */
+  async function addPhoto(
+    reportId: string,
+    { path, caption, takenAt }: NewPhoto,
+    onEnqueued?: (transaction: Transaction) => Promise<void>,
+  ): Promise<void> {
     await assertFreeSpace(device.fileSystem, 0);
     const photoId = uuid.v4();
     await outbox.changeEntries(async transaction => {
@@ -91,6 +96,7 @@ export function createReportEditor(context: SessionContext, outbox: Outbox) {
         caption,
         takenAt,
       });
+      await onEnqueued?.(transaction);
       await replaceFile(
         device.fileSystem,
         path,
