@@ -58,7 +58,9 @@ body > div[style*='safe-area-inset'] {
 
 .qr-label {
   position: relative;
-  width: 150px;
+  /* Centered in the frame that the scanner screen draws. */
+  top: -12vh;
+  width: 19vh;
   margin: 0;
   padding: 10px;
   border-radius: 8px;

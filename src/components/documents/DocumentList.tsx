@@ -49,6 +49,8 @@ function DocumentRows({ systemId, documents }: { systemId: string; documents: Sy
   const { sharePdf, cancelShare, progress } = usePdfShare();
   const [menuDocumentId, setMenuDocumentId] = useState<string | null>(null);
   const items = useMemo(() => createDocumentListItems(documents), [documents]);
+  // Downloads run in the list's order, which puts manuals and safety data sheets first.
+  const orderedDocuments = items.flatMap(item => (item.type === 'document' ? item.document : []));
   const viewDocument = useCallback(
     (documentId: string) => navigation.navigate('PdfViewer', { systemId, documentId }),
     [navigation, systemId],
@@ -67,7 +69,7 @@ function DocumentRows({ systemId, documents }: { systemId: string; documents: Sy
             <DocumentRow item={item} onView={viewDocument} onOpenMenu={setMenuDocumentId} />
           )
         }
-        ListHeaderComponent={<DownloadSummaryCard documents={documents} />}
+        ListHeaderComponent={<DownloadSummaryCard documents={orderedDocuments} />}
         refreshControl={<PullToRefresh />}
         contentContainerStyle={contentStyle}
       />

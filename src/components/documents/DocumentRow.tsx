@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDownload } from '../../hooks/useDocuments';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useIsOnline } from '../../hooks/useSession';
 import { SPACING } from '../../theme/scales';
 import { formatFileSize } from '../../utils/numberFormat';
@@ -30,6 +31,7 @@ export const DocumentRow = memo(function DocumentRow(props: DocumentRowProps) {
   const details = [formatDate(document.createdAt), formatFileSize(document.sizeBytes)];
   // The status of an unfinished download takes the whole line, so that the row keeps its height.
   const hasDetails = !download || isAvailable;
+  const statusSeparator = useIsNarrowWindow() ? '\n' : ' · ';
   const openMenu = () => props.onOpenMenu(document.id);
 
   return (
@@ -43,7 +45,7 @@ export const DocumentRow = memo(function DocumentRow(props: DocumentRowProps) {
         subtitle={
           <>
             {hasDetails && details.join(' · ')}
-            {hasDetails && status && ' · '}
+            {hasDetails && status && statusSeparator}
             {status && (
               <ThemedText variant="captionMedium" color={status.tone}>
                 {hasDetails ? status.text.replace(' ', '\u00A0') : status.text}

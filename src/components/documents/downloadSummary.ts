@@ -3,9 +3,9 @@ import { getDocumentFileName } from '../../services/documents/documentFiles';
 import type { Download, Downloads } from '../../services/documents/downloadQueue';
 import type { ColorName } from '../../theme/colors';
 import { formatCount, formatFileSize } from '../../utils/numberFormat';
-import { hasFailed, isRunning } from './downloadText';
+import { hasFailed } from './downloadText';
 
-export interface DownloadSummary {
+interface DownloadSummary {
   title: string;
   titleColor?: ColorName;
   /** A line of text, or the progress from 0 to 1. */
@@ -13,6 +13,10 @@ export interface DownloadSummary {
   action: 'download' | 'cancel' | 'retry' | 'remove';
   /** The documents that `action` applies to. */
   targets: SystemDocument[];
+}
+
+function isRunning(download: Download | undefined): boolean {
+  return download?.status === 'queued' || download?.status === 'downloading';
 }
 
 function sumBytes(documents: SystemDocument[]): number {
@@ -59,8 +63,12 @@ export function summarizeDownloads(
     };
   }
   if (missing.length > 0) {
-    const detail = `${formatFileSize(sumBytes(missing))} to download`;
-    return { title: countText, detail, action: 'download', targets: missing };
+    const missingText =
+      missing.length < documents.length
+        ? `${missing.length} more`
+        : formatCount(missing.length, 'PDF');
+    const detail = `${missingText} · ${formatFileSize(sumBytes(missing))}`;
+    return { title: 'For offline use', detail, action: 'download', targets: missing };
   }
   if (waiting.length > 0) {
     return {

@@ -10,10 +10,6 @@ export function formatProgress(fraction: number): string {
   return `${Math.floor(fraction * 100)} %`;
 }
 
-export function isRunning(download: Download | undefined): boolean {
-  return download?.status === 'queued' || download?.status === 'downloading';
-}
-
 export function hasFailed(download: Download | undefined): boolean {
   return download?.status === 'failed' || download?.status === 'storageFull';
 }

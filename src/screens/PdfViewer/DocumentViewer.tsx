@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { describeDownload, hasFailed, isRunning } from '../../components/documents/downloadText';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { describeDownload, hasFailed } from '../../components/documents/downloadText';
 import { IconButton } from '../../components/IconButton';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Notice } from '../../components/Notice';
@@ -18,12 +20,14 @@ import { ViewerFailure } from './ViewerFailure';
 
 export function DocumentViewer({ document }: { document: SystemDocument }) {
   const { loadDocument } = useSession().documents;
+  const { bottom } = useSafeAreaInsets();
   const { file, reloadFile } = useDocumentFile(document);
   const download = useDownload(document);
   const { startDownloads } = useDownloadActions();
   const { sharePdf, progress: shareProgress } = usePdfShare();
   const statusText = download && describeDownload(download).text;
   const detailText = `${formatDate(document.createdAt)} · ${formatFileSize(document.sizeBytes)}`;
+  const hasLoadFailed = file.status === 'failed' || file.status === 'storageFull';
   useAnnouncement(download?.status === 'available' ? statusText : null);
 
   const startDownload = () => startDownloads([document]);
@@ -31,6 +35,11 @@ export function DocumentViewer({ document }: { document: SystemDocument }) {
     void sharePdf(document.title, async options =>
       file.status === 'loaded' ? file.path : loadDocument(document, options),
     );
+
+  function retryTransfers() {
+    reloadFile();
+    if (hasFailed(download)) startDownload();
+  }
 
   function renderBody() {
     switch (file.status) {
@@ -42,7 +51,10 @@ export function DocumentViewer({ document }: { document: SystemDocument }) {
         return <ViewerFailure reason={download?.isReplacement ? 'replaced' : 'offline'} />;
       default:
         return (
-          <ViewerFailure reason={file.status} action={{ label: 'Retry', onPress: reloadFile }} />
+          <ViewerFailure
+            reason={file.status}
+            action={{ label: 'Retry', onPress: retryTransfers }}
+          />
         );
     }
   }
@@ -53,25 +65,15 @@ export function DocumentViewer({ document }: { document: SystemDocument }) {
         title={document.title}
         subtitle={statusText && !hasFailed(download) ? statusText : detailText}
         actions={
-          <>
-            {(!download || isRunning(download)) && (
-              <IconButton
-                icon="download"
-                label="Download"
-                isBusy={isRunning(download)}
-                onPress={startDownload}
-              />
-            )}
-            <IconButton
-              icon="share-nodes"
-              label="Share"
-              isBusy={shareProgress !== null}
-              onPress={shareDocument}
-            />
-          </>
+          <IconButton
+            icon="share-nodes"
+            label="Share"
+            isBusy={shareProgress !== null}
+            onPress={shareDocument}
+          />
         }
       />
-      {statusText !== undefined && hasFailed(download) && (
+      {statusText !== undefined && hasFailed(download) && !hasLoadFailed && (
         <Notice
           icon="download"
           tone="alarm"
@@ -81,10 +83,20 @@ export function DocumentViewer({ document }: { document: SystemDocument }) {
         />
       )}
       {renderBody()}
+      {!download && !hasLoadFailed && (
+        <Button
+          label="Download"
+          icon="download"
+          isCompact
+          onPress={startDownload}
+          style={[styles.downloadButton, { bottom }]}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  downloadButton: { position: 'absolute', right: SPACING.lg, marginBottom: SPACING.sm },
   notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
 });

@@ -57,8 +57,8 @@ const createStyles = ({ colors, spacing, radius }: Theme) =>
     pages: { flex: 1, backgroundColor: colors.neutralContainer },
     counter: {
       position: 'absolute',
-      alignSelf: 'center',
-      marginBottom: spacing.md,
+      left: spacing.lg,
+      marginBottom: spacing.lg,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
       borderRadius: radius.full,

@@ -20,7 +20,7 @@ const STATUS_TEXTS: Record<ScanStatus, { icon?: IconName; title: string; message
   unrecognized: {
     icon: 'qrcode',
     title: 'This is not a system code',
-    message: 'Scan the code on the system’s label.',
+    message: 'Look for the system’s label.',
   },
   unreachable: {
     icon: 'cloud',

@@ -26,7 +26,7 @@ export function createDocumentService(context: SessionContext) {
   /** Resolves once the downloads are queued. It also retries those that have failed. */
   async function startDownloads(documents: SystemDocument[]): Promise<void> {
     await database.runTransaction(transaction => addRequests(transaction, documents));
-    retryDownloads(documents.map(getDocumentFileName));
+    retryDownloads(new Set(documents.map(getDocumentFileName)));
     await reconcileFiles();
   }
 

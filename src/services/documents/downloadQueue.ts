@@ -1,9 +1,8 @@
-import { Semaphore } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { createCoalescedTask } from '../../utils/coalescedTask';
 import type { SessionContext } from '../session/sessionContext';
 import { getDocumentFileName, type DocumentFiles } from './documentFiles';
-import { resolveRequests, type RequestedDocument } from './downloadRequests';
+import { reconcileRequests, type RequestedDocument } from './downloadRequests';
 import { classifyFileError, type FileFailure } from './fileFailure';
 
 const MAX_CONCURRENT_DOWNLOADS = 3;
@@ -21,61 +20,67 @@ export type Downloads = ReadonlyMap<string, Download>;
 export function createDownloadQueue(context: SessionContext, files: DocumentFiles) {
   const { database, reportFailure } = context;
   const store = createStore<Downloads>(() => new Map());
-  const semaphore = new Semaphore(MAX_CONCURRENT_DOWNLOADS);
   const controllers = new Map<string, AbortController>();
 
-  async function runDownload(download: Download) {
-    const fileName = getDocumentFileName(download.document);
-    const controller = new AbortController();
-    const { signal } = controller;
-    controllers.set(fileName, controller);
-
-    function setStatus(status: Download['status'], progress = 0) {
-      if (signal.aborted) return;
-      const downloads = new Map(store.getState());
-      store.setState(downloads.set(fileName, { ...download, status, progress }), true);
-    }
-
-    try {
-      await semaphore.runExclusive(() => {
-        const onProgress = (progress: number) => setStatus('downloading', progress);
-        onProgress(0);
-        return files.downloadDocument(download.document, { signal, onProgress });
-      });
-      setStatus('available');
-      // A cancellation that came too late to stop the transfer has left a file.
-      if (signal.aborted) reconcileFiles().catch(reportFailure);
-    } catch (error) {
-      if (!signal.aborted) setStatus(await classifyFileError(context, error));
-    } finally {
-      if (!signal.aborted) controllers.delete(fileName);
-    }
-  }
-
-  /** Publishes `downloads`, aborts the transfers that it omits and starts those that it queues. */
-  function applyDownloads(downloads: Downloads) {
-    store.setState(downloads, true);
+  /** Publishes `downloads`, aborts the transfers that it omits, and starts the next queued ones. */
+  function applyDownloads(downloads: Map<string, Download>) {
     for (const [fileName, controller] of controllers) {
       if (downloads.has(fileName)) continue;
       controller.abort();
       controllers.delete(fileName);
     }
     for (const [fileName, download] of downloads) {
-      if (download.status === 'queued' && !controllers.has(fileName)) void runDownload(download);
+      if (controllers.size === MAX_CONCURRENT_DOWNLOADS || context.signal.aborted) break;
+      if (download.status !== 'queued') continue;
+      downloads.set(fileName, { ...download, status: 'downloading' });
+      void runDownload(fileName, download);
     }
+    store.setState(downloads, true);
+  }
+
+  function setStatus(
+    isAffected: (download: Download, fileName: string) => boolean,
+    status: Download['status'],
+    progress = 0,
+  ) {
+    const downloads = new Map(store.getState());
+    downloads.forEach((download, fileName) => {
+      if (isAffected(download, fileName))
+        downloads.set(fileName, { ...download, status, progress });
+    });
+    applyDownloads(downloads);
+  }
+
+  async function runDownload(fileName: string, { document }: Download) {
+    const controller = new AbortController();
+    const { signal } = controller;
+    controllers.set(fileName, controller);
+    const isThisDownload = (_: Download, otherFileName: string) => otherFileName === fileName;
+    const onProgress = (progress: number) => setStatus(isThisDownload, 'downloading', progress);
+
+    let status: Download['status'] = 'available';
+    try {
+      await files.downloadDocument(document, { signal, onProgress });
+    } catch (error) {
+      if (signal.aborted) return;
+      status = await classifyFileError(context, error);
+    }
+    // A cancellation that came too late to stop the transfer may have left a file.
+    if (signal.aborted) return reconcileFiles().catch(reportFailure);
+    if (status === 'offline') setStatus(download => download.status === 'queued', 'offline');
+    controllers.delete(fileName);
+    setStatus(isThisDownload, status);
   }
 
   const reconcileFiles = createCoalescedTask(async (): Promise<void> => {
-    const requestedDocuments = await database.runTransaction(resolveRequests);
+    const requestedDocuments = await database.runTransaction(reconcileRequests);
     const fileNames = new Set(await files.listDownloadedFiles());
     const downloads = new Map<string, Download>();
     for (const requested of requestedDocuments) {
       const fileName = getDocumentFileName(requested.document);
       const status = fileNames.has(fileName) ? 'available' : 'queued';
-      downloads.set(
-        fileName,
-        store.getState().get(fileName) ?? { ...requested, status, progress: 0 },
-      );
+      const download = store.getState().get(fileName) ?? { ...requested, status, progress: 0 };
+      downloads.set(fileName, download);
     }
     applyDownloads(downloads);
     for (const fileName of fileNames) {
@@ -83,16 +88,13 @@ export function createDownloadQueue(context: SessionContext, files: DocumentFile
     }
   });
 
-  /** Queues those of `fileNames` again whose download has failed; by default all of them. */
-  function retryDownloads(fileNames: Iterable<string> = store.getState().keys()) {
-    const downloads = new Map(store.getState());
-    for (const fileName of fileNames) {
-      const download = downloads.get(fileName);
-      if (download && download.status !== 'available' && !controllers.has(fileName)) {
-        downloads.set(fileName, { ...download, status: 'queued' });
-      }
-    }
-    applyDownloads(downloads);
+  /** Queues the downloads again that have stopped unfinished: all, or those of `fileNames`. */
+  function retryDownloads(fileNames?: Set<string>) {
+    setStatus(
+      ({ status }, fileName) =>
+        status !== 'available' && status !== 'downloading' && (fileNames?.has(fileName) ?? true),
+      'queued',
+    );
   }
 
   return { store, reconcileFiles, retryDownloads };

@@ -34,7 +34,7 @@ export async function deleteRequests(transaction: Transaction, documents: { id: 
 }
 
 /** Looks each request up in the stored document lists, and deletes those no longer listed. */
-export async function resolveRequests(transaction: Transaction): Promise<RequestedDocument[]> {
+export async function reconcileRequests(transaction: Transaction): Promise<RequestedDocument[]> {
   const requests = (await requestsSetting.read(transaction)) ?? [];
   const documentsById = new Map<string, SystemDocument>();
   for (const systemId of new Set(requests.map(request => request.systemId))) {
