@@ -1,0 +1,121 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { putDocument } from '../../../dev/testing/documents';
+import { openDocumentList, pressDocumentMenuItem } from '../../../dev/testing/documentScreens';
+import { pressControl } from '../../../dev/testing/reportScreens';
+
+const MANUAL_TITLE = 'Operating manual';
+const MANUAL_PATH = '/documents/S-100-manual/file';
+
+const findManualRow = status =>
+  screen.findByRole('button', { name: new RegExp(`^${MANUAL_TITLE},.*${status}$`) });
+const listSharedFiles = phone => phone.prompts.share.requests.flatMap(({ files }) => files);
+
+it('groups the documents by category', async () => {
+  await openDocumentList();
+
+  const headings = await screen.findAllByRole('heading', {
+    name: /^(Documents|Logs|Report PDFs)$/,
+  });
+
+  expect(headings.map(({ props }) => props.children)).toEqual(['Documents', 'Logs', 'Report PDFs']);
+});
+
+it('says when a system has no documents', async () => {
+  await openDocumentList({ beforeLaunch: ({ server }) => (server.data.documents = []) });
+
+  expect(await screen.findByText('No documents yet')).toBeVisible();
+});
+
+it('downloads from a long press, and removes the download from the menu', async () => {
+  const { phone } = await openDocumentList();
+  fireEvent(await findManualRow('B'), 'longPress');
+  await pressControl('Download');
+  await findManualRow('Available offline');
+  phone.setState({ networkMode: 'offline' });
+
+  await pressDocumentMenuItem(MANUAL_TITLE, 'Remove download');
+
+  expect(await findManualRow('Not downloaded')).toBeVisible();
+});
+
+it('shows progress, and keeps the finished downloads when the rest is cancelled', async () => {
+  const { phone } = await openDocumentList();
+  phone.network.injectFault({ path: MANUAL_PATH, fault: 'stalledBody' });
+  await pressControl('Download all');
+  await findManualRow('Downloading 50 %');
+  await screen.findByText(/^Downloading (\d+) of \1$/);
+
+  await pressControl('Cancel downloads');
+
+  expect(await screen.findByText(/^1 more/)).toBeVisible();
+});
+
+it('reports the failures of "Download all" and retries them', async () => {
+  const { phone } = await openDocumentList();
+  phone.network.injectFault({ path: MANUAL_PATH, fault: 503, count: 1 });
+  await pressControl('Download all');
+  await screen.findByText('1 download failed');
+  await findManualRow('Download failed');
+
+  await pressControl('Retry downloads');
+
+  expect(await screen.findByText('All downloaded')).toBeVisible();
+});
+
+it('names full storage as the cause of a failure', async () => {
+  const { phone } = await openDocumentList();
+  phone.disk.setFreeBytes(1_000_000);
+
+  await pressDocumentMenuItem(MANUAL_TITLE, 'Download');
+
+  expect(await findManualRow('Not enough storage')).toBeVisible();
+  expect(screen.getByText('Storage is full')).toBeVisible();
+});
+
+it('shares two downloads with the same title offline, under a readable name', async () => {
+  const title = 'Prüfbericht 03/2026 #2 NaOCl 12%';
+  const { phone } = await openDocumentList({
+    beforeLaunch: ({ server }) => {
+      server.data.documents = [];
+      putDocument(server, 'D-2', 'second', title);
+      putDocument(server, 'D-1', 'first', title);
+    },
+  });
+  await pressControl('Download all');
+  await screen.findByText('All downloaded');
+  phone.setState({ networkMode: 'offline' });
+
+  for (const index of [0, 1]) {
+    fireEvent.press(screen.getAllByRole('button', { name: `Menu for ${title}` })[index]);
+    await pressControl('Share');
+    await waitFor(() => expect(listSharedFiles(phone)).toHaveLength(index + 1));
+  }
+
+  expect(
+    listSharedFiles(phone).map(({ name, bytes }) => [name, new TextDecoder().decode(bytes)]),
+  ).toEqual([
+    ['Prüfbericht 03-2026 #2 NaOCl 12%.pdf', 'first'],
+    ['Prüfbericht 03-2026 #2 NaOCl 12%.pdf', 'second'],
+  ]);
+});
+
+it('lets the user cancel a share that is still loading', async () => {
+  const { phone } = await openDocumentList();
+  phone.network.injectFault({ path: MANUAL_PATH, fault: 'stalledBody' });
+  await pressDocumentMenuItem(MANUAL_TITLE, 'Share');
+
+  await pressControl('Cancel sharing');
+
+  await waitFor(() => expect(screen.queryByText('Preparing to share')).toBeNull());
+  expect(listSharedFiles(phone)).toEqual([]);
+});
+
+it('says that sharing the datasheet needs a connection', async () => {
+  const { phone } = await openDocumentList();
+  phone.setState({ networkMode: 'offline' });
+
+  await pressControl('System menu');
+  await pressControl('Share datasheet');
+
+  expect(await screen.findByText(/Sharing it needs a connection/)).toBeVisible();
+});
