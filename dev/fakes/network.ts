@@ -13,7 +13,7 @@ interface Transfer {
   onChunk: (chunk: Bytes, response: Response) => void;
 }
 
-export interface LoggedRequest {
+interface LoggedRequest {
   method: string;
   url: string;
   path: string;

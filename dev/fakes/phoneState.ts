@@ -11,7 +11,7 @@ export type Bytes = Uint8Array<ArrayBuffer>;
  * Only `offline` reports a disconnected interface. Requests fail at once in `offline` and
  * `noRoute`, never settle in `unresponsive`, and are throttled to `slowLink` in `slow`.
  */
-export type NetworkMode = 'online' | 'slow' | 'unresponsive' | 'noRoute' | 'offline';
+type NetworkMode = 'online' | 'slow' | 'unresponsive' | 'noRoute' | 'offline';
 
 /** Everything that outlives a launch of the app. It is structured-cloneable. */
 export interface PhoneState {

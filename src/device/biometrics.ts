@@ -4,7 +4,7 @@ export type SensorState =
   { status: 'available'; type: SensorType } | { status: 'notEnrolled' } | { status: 'unavailable' };
 
 /** `failed` ends the prompt: three rejected attempts, a lockout or a sensor error. */
-export type BiometricResult = 'passed' | 'cancelled' | 'failed';
+type BiometricResult = 'passed' | 'cancelled' | 'failed';
 
 export interface Biometrics {
   getSensorState: () => Promise<SensorState>;

@@ -1,5 +1,5 @@
 /** The Android channel; `alarms` has high importance. */
-export type NotificationChannel = 'alarms' | 'reports';
+type NotificationChannel = 'alarms' | 'reports';
 
 /** What a press opens: the report if there is one, otherwise the system, otherwise a tab. */
 export interface NotificationTarget {

@@ -1,4 +1,4 @@
-import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../dev/testing/renderApp';
 import { App } from '../App';
 
@@ -139,4 +139,18 @@ it('shows Sign-in with an explanation when the session expires', async () => {
   await services.runBackgroundTask();
 
   expect(await screen.findByText(/^Your session has ended/)).toBeOnTheScreen();
+});
+
+it('keeps the findings that are being typed when the session expires', async () => {
+  const { server, services } = await renderApp({
+    phoneState: { pendingPress: { channel: 'reports', reportId: 'R-1' } },
+  });
+  fireEvent.changeText(await screen.findByLabelText('Findings'), 'Valve leaks');
+  server.revokeSessions();
+  await services.runBackgroundTask();
+
+  await pressButton('Sign in');
+
+  const report = server.data.reports.find(({ id }) => id === 'R-1');
+  await waitFor(() => expect(report.findings).toBe('Valve leaks'));
 });

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { queuePhoto } from '../../../dev/testing/storedData';
+import { updateDraftPhotos } from '../../services/photos/draftRecords';
 
 const BLOCKED_MESSAGE = 'Blocked in your device settings';
 
@@ -81,13 +82,19 @@ it.each([
   expect(screen.queryAllByText('Battery use')).toHaveLength(batteryLinkCount);
 });
 
-it('counts the unsent work before signing out', async () => {
+it('counts queued and unattached photos before signing out', async () => {
   const { phone, session } = await openSettings();
   await session.sync.syncNow();
   phone.setState({ networkMode: 'offline' });
   await queuePhoto(phone, session, 'R-1', 'pump');
+  await session.database.runTransaction(transaction =>
+    updateDraftPhotos(transaction, () => [{ id: 'draft', reportId: 'R-1' }]),
+  );
+  await session.queries.publishStoredChange();
 
   await pressControl('button', /Sign out/);
 
-  expect(await screen.findByText('1 photo has not been sent and will be lost.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('2 photos have not been sent and will be lost.'),
+  ).toBeOnTheScreen();
 });

@@ -42,6 +42,7 @@ export async function openSession(options: SessionOptions) {
     if (connection.isOnline()) void outbox.sendNow();
     else void connection.probeServer();
   });
+  controller.signal.addEventListener('abort', unsubscribeFromLifecycle);
   void outbox.sendNow();
 
   async function runBackgroundTask(): Promise<void> {
@@ -52,7 +53,6 @@ export async function openSession(options: SessionOptions) {
   /** Ends every request, timer and subscription of the session. */
   function abortWork() {
     controller.abort();
-    unsubscribeFromLifecycle();
     queries.client.clear();
   }
 

@@ -146,23 +146,39 @@ describe('signIn with an open session', () => {
       ]),
     );
   });
+});
 
-  it("leaves another user none of the previous user's data, notifications or consents", async () => {
+describe("another user's signIn", () => {
+  it("deletes the previous user's data", async () => {
+    const app = await startSyncedServices();
+
+    await signInAs(app, DEMO_LOGINS.secondOrganization);
+
+    expect(app.phone.disk.listFilePaths().join()).not.toContain(app.session.directories.persistent);
+  });
+
+  it("removes the previous user's displayed and pressed notifications", async () => {
     const app = await startNotifiedServices();
-    const { preferences } = app.services;
-    preferences.setState({ biometricLock: 'on', hasPhotoLibraryConsent: true, theme: 'dark' });
     app.server.appendEvent(ALARM_EVENT_FIELDS);
     await waitForLongPoll(app);
     app.phone.setState({ pendingPress: { channel: 'alarms', systemId: 'S-100' } });
 
     await signInAs(app, DEMO_LOGINS.secondOrganization);
 
-    expect(app.phone.disk.listFilePaths().join()).not.toContain(app.session.directories.persistent);
     expect(app.phone.getState()).toMatchObject({
       notifications: [],
       pendingPress: null,
       foregroundServiceNotice: null,
     });
+  });
+
+  it('resets every preference but the theme', async () => {
+    const app = await startNotifiedServices();
+    const { preferences } = app.services;
+    preferences.setState({ biometricLock: 'on', hasPhotoLibraryConsent: true, theme: 'dark' });
+
+    await signInAs(app, DEMO_LOGINS.secondOrganization);
+
     expect(preferences.getState()).toMatchObject({
       biometricLock: 'off',
       areNotificationsEnabled: false,

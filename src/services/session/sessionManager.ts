@@ -18,12 +18,12 @@ import {
   getUserKey,
 } from './userDirectories';
 
-export type SessionState =
+type SessionState =
   | { phase: 'loading' }
   | { phase: 'signedOut'; expiredSession: ExpiredSession | null }
   | { phase: 'signedIn'; session: Session };
 
-export type SignInResult = 'signedIn' | 'cancelled' | SignInFailure;
+type SignInResult = 'signedIn' | 'cancelled' | SignInFailure;
 
 export type SessionManagerOptions = Omit<
   SessionOptions,
