@@ -144,17 +144,6 @@ CREATE TABLE "organizations" (
 );
 --> statement-breakpoint
 ALTER TABLE "organizations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
-CREATE TABLE "latest_readings" (
-	"org_id" text NOT NULL,
-	"point_id" text NOT NULL,
-	"system_id" text NOT NULL,
-	"ts" timestamp (3) with time zone NOT NULL,
-	"value" double precision NOT NULL,
-	"status" "point_status",
-	CONSTRAINT "latest_readings_org_id_point_id_pk" PRIMARY KEY("org_id","point_id")
-);
---> statement-breakpoint
-ALTER TABLE "latest_readings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "reading_rollups" (
 	"org_id" text NOT NULL,
 	"point_id" text NOT NULL,
@@ -172,7 +161,7 @@ CREATE TABLE "readings" (
 	"point_id" text NOT NULL,
 	"ts" timestamp (3) with time zone NOT NULL,
 	"value" double precision NOT NULL,
-	CONSTRAINT "readings_pk" PRIMARY KEY("org_id","point_id","ts")
+	CONSTRAINT "readings_pk" PRIMARY KEY("point_id","org_id","ts")
 );
 --> statement-breakpoint
 ALTER TABLE "readings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -244,6 +233,9 @@ CREATE TABLE "points" (
 	"warn_high" double precision,
 	"alarm_low" double precision,
 	"alarm_high" double precision,
+	"latest_ts" timestamp (3) with time zone,
+	"latest_value" double precision,
+	"latest_status" "point_status",
 	"archived_at" timestamp (3) with time zone,
 	CONSTRAINT "points_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
@@ -299,8 +291,6 @@ ALTER TABLE "events" ADD CONSTRAINT "events_system_fk" FOREIGN KEY ("org_id","sy
 ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_fk" FOREIGN KEY ("org_id","session_id") REFERENCES "public"."sessions"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "latest_readings" ADD CONSTRAINT "latest_readings_point_fk" FOREIGN KEY ("org_id","point_id") REFERENCES "public"."points"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "latest_readings" ADD CONSTRAINT "latest_readings_system_fk" FOREIGN KEY ("org_id","system_id") REFERENCES "public"."systems"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_report_fk" FOREIGN KEY ("org_id","report_id") REFERENCES "public"."reports"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_system_fk" FOREIGN KEY ("org_id","system_id") REFERENCES "public"."systems"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_creator_fk" FOREIGN KEY ("org_id","created_by_user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -315,7 +305,6 @@ CREATE INDEX "alarms_history_index" ON "alarms" USING btree ("org_id","system_id
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("org_id","user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_session_index" ON "token_pairs" USING btree ("org_id","session_id");--> statement-breakpoint
 CREATE INDEX "documents_system_index" ON "documents" USING btree ("org_id","system_id");--> statement-breakpoint
-CREATE INDEX "latest_readings_system_index" ON "latest_readings" USING btree ("org_id","system_id");--> statement-breakpoint
 CREATE INDEX "reports_created_at_index" ON "reports" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_status_index" ON "reports" USING btree ("org_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_count_index" ON "reports" USING btree ("org_id","status","system_id","type");--> statement-breakpoint
@@ -334,7 +323,6 @@ CREATE POLICY "tenant_isolation" ON "push_registrations" AS PERMISSIVE FOR ALL T
 CREATE POLICY "tenant_isolation" ON "idempotency_keys" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("idempotency_keys"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("idempotency_keys"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "api_keys" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("api_keys"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("api_keys"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "organizations" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("organizations"."id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("organizations"."id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
-CREATE POLICY "tenant_isolation" ON "latest_readings" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("latest_readings"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("latest_readings"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "reading_rollups" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("reading_rollups"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("reading_rollups"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "readings" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("readings"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("readings"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "photos" AS PERMISSIVE FOR ALL TO "doseline_tenant" USING ("photos"."org_id" = (select nullif(current_setting('app.org_id', true), ''))) WITH CHECK ("photos"."org_id" = (select nullif(current_setting('app.org_id', true), '')));--> statement-breakpoint

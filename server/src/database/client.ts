@@ -5,6 +5,13 @@ import type { Logger } from 'pino';
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** TCP probes detect a database host that disappears without closing its connections. */
 const KEEP_ALIVE_DELAY_MS = 10_000;
+/**
+ * In other time zones, an old timestamp has an offset with seconds, which `Date` cannot parse.
+ * JIT compilation takes longer than any of the queries that it would speed up.
+ */
+const SESSION_SETTINGS = `set timezone = 'UTC'; set jit = off`;
+
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -15,6 +22,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits the result
+    onConnect: client => client.query(SESSION_SETTINGS),
   });
   // A lost connection emits `error` on its client, and also on the pool while it is idle.
   // Either event terminates the process when it has no listener.
@@ -22,5 +31,5 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     client.on('error', error => logger.warn({ reason: error.message }, 'database connection lost'));
   });
   pool.on('error', () => logger.debug('idle database connection removed from the pool'));
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzle(pool, DRIZZLE_OPTIONS);
 }

@@ -1,15 +1,18 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
-function createArrayParameter(column: PgColumn, fields: unknown[]): SQL {
-  const values = fields.map(field =>
-    field === undefined || field === null ? null : column.mapToDriverValue(field),
-  );
+/** Builds one parameter of the type `elementType[]`, with an element for each of `items`. */
+export function createArrayParameter<Item>(
+  elementType: string,
+  items: Item[],
+  getElement: (item: Item) => unknown,
+): SQL {
+  const values = items.map(getElement);
   // Without a backslash, JSON elements are also valid in an array literal. The driver's own
   // encoding, which escapes every element, is several times slower.
   const json = JSON.stringify(values);
   const parameter = json.includes('\\') ? values : `{${json.slice(1, -1)}}`;
-  return sql`${sql.param(parameter)}::${sql.raw(column.getSQLType())}[]`;
+  return sql`${sql.param(parameter)}::${sql.raw(elementType)}[]`;
 }
 
 /**
@@ -22,9 +25,8 @@ export function unnestRows<Table extends PgTable>(
   rows: Table['$inferInsert'][],
 ): SQL {
   const arrays = Object.entries<PgColumn>(getTableColumns(table)).map(([key, column]) =>
-    createArrayParameter(
-      column,
-      rows.map((row: Record<string, unknown>) => row[key]),
+    createArrayParameter(column.getSQLType(), rows, ({ [key]: field }: Record<string, unknown>) =>
+      field === undefined || field === null ? null : column.mapToDriverValue(field),
     ),
   );
   return sql`select * from unnest(${sql.join(arrays, sql`, `)})`;
@@ -32,5 +34,5 @@ export function unnestRows<Table extends PgTable>(
 
 /** Like `inArray`, with one parameter for any number of values. */
 export function equalsAny(column: PgColumn, values: string[]): SQL {
-  return sql`${column} = any(${sql.param(values)})`;
+  return sql`${column} = any(${createArrayParameter(column.getSQLType(), values, String)})`;
 }

@@ -25,8 +25,10 @@ function createBodyLimit(maxSize: number) {
 const limitDefaultBody = createBodyLimit(MAX_BODY_BYTES);
 const limitReadingBatch = createBodyLimit(MAX_READING_BATCH_BYTES);
 
-export const limitBodySize = except(UPLOAD_PATHS, (context, next) =>
-  context.req.path === '/platform/readings'
+export const limitBodySize = except(UPLOAD_PATHS, (context, next) => {
+  // `bodyLimit` would construct a whole Fetch API request to find that there is no body.
+  if (context.req.method === 'GET') return next();
+  return context.req.path === '/platform/readings'
     ? limitReadingBatch(context, next)
-    : limitDefaultBody(context, next),
-);
+    : limitDefaultBody(context, next);
+});

@@ -1,11 +1,13 @@
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
 import { accepts } from 'hono/accepts';
 import { createMiddleware } from 'hono/factory';
 
 const MIN_COMPRESSED_BYTES = 1024;
+/** Up to this size, compressing takes less time than scheduling it on the thread pool. */
+const MAX_SYNCHRONOUS_BYTES = 65_536;
 
-const compressBytes = promisify(gzip);
+const gzipAsync = promisify(gzip);
 
 /**
  * Compresses JSON bodies of at least `MIN_COMPRESSED_BYTES`. Hono's `compress` cannot see the size
@@ -24,7 +26,7 @@ export const compressJson = createMiddleware(async (context, next) => {
 
   let body = new Uint8Array(await context.res.arrayBuffer());
   if (body.length >= MIN_COMPRESSED_BYTES) {
-    body = await compressBytes(body);
+    body = body.length <= MAX_SYNCHRONOUS_BYTES ? gzipSync(body) : await gzipAsync(body);
     headers.set('Content-Encoding', 'gzip');
     headers.set('Vary', 'Accept-Encoding');
   }

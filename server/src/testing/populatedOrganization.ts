@@ -6,7 +6,7 @@ import {
   uploadDocument,
   uploadPhoto,
 } from './recordFactory.js';
-import { postReadings } from './systemFactory.js';
+import { getTimestampMinutesAgo, postReadings } from './systemFactory.js';
 import type { TestServer } from './testServer.js';
 
 export const PUSH_REGISTRATION = { deviceToken: 'token', platform: 'ios', categories: ['alarms'] };
@@ -26,7 +26,10 @@ export async function createPopulatedOrganization(server: TestServer) {
   const emptyReport = buildReportInput(system.id);
   const submittedReport = buildReportInput(system.id);
 
-  await postReadings(fixture, [{ pointId, value: 9 }]);
+  await postReadings(fixture, [
+    { pointId, value: 7.2, ts: getTimestampMinutesAgo(60) },
+    { pointId, value: 9 },
+  ]);
   await uploadPhoto(technicianClient, fixture.reportPath, { id: photoId });
   await uploadDocument(platformClient, documentId, { systemId: system.id });
   for (const report of [emptyReport, submittedReport]) {

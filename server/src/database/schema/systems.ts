@@ -4,6 +4,7 @@ import {
   foreignKey,
   index,
   integer,
+  pgEnum,
   pgTable,
   primaryKey,
   smallint,
@@ -69,6 +70,9 @@ export const components = pgTable(
   ],
 );
 
+/** In ascending severity, so that `max()` returns the worst status. */
+export const pointStatusEnum = pgEnum('point_status', ['ok', 'warning', 'alarm']);
+
 export const points = pgTable(
   'points',
   {
@@ -80,6 +84,11 @@ export const points = pgTable(
     unit: text().notNull(),
     decimalPlaces: smallint().notNull(),
     ...createLimitColumns(),
+    /** The newest `ts` of the point's readings. The `latest` columns are null until the first. */
+    latestTs: createTimestampColumn(),
+    latestValue: doublePrecision(),
+    /** The status of `latestValue` under the current limits. */
+    latestStatus: pointStatusEnum(),
     archivedAt: createTimestampColumn(),
   },
   table => [

@@ -47,12 +47,13 @@ export async function appendEvents(
 ): Promise<void> {
   if (newEvents.length === 0) return;
   const createdAt = new Date();
+  const firstSequenceNumber = await reserveSequenceNumbers(transaction, newEvents.length);
+  // Read under the counter's lock, so that an event's status is not older than its predecessor's.
   const getStatus = await loadSystemStatuses(
     transaction,
     newEvents.filter(event => !event.systemStatus).map(event => event.systemId),
     createdAt,
   );
-  const firstSequenceNumber = await reserveSequenceNumbers(transaction, newEvents.length);
   const rows = newEvents.map((event, index) => ({
     ...event,
     orgId: transaction.orgId,

@@ -1,3 +1,4 @@
+import { z } from '@hono/zod-openapi';
 import { groupBy } from '../../groupBy.js';
 import { ApiError } from '../../http/errors.js';
 import { MAX_BATCH_SIZE, readingInputSchema, type IngestResult } from './schemas.js';
@@ -10,6 +11,8 @@ const REJECTION_CODES_BY_FIELD = new Map<unknown, string>([
   ['ts', 'invalid_ts'],
   ['value', 'invalid_value'],
 ]);
+
+const compiledReadingSchema = z.compile(readingInputSchema);
 
 export interface BatchReading {
   /** The index in the request's `readings`. */
@@ -29,7 +32,7 @@ function parseReading(
   index: number,
   now: Date,
 ): BatchReading | { index: number; code: string } {
-  const { data, error } = readingInputSchema.safeParse(item);
+  const { data, error } = compiledReadingSchema.safeParse(item);
   if (error) {
     return {
       index,

@@ -1,42 +1,70 @@
-import { and, inArray, isNull } from 'drizzle-orm';
-import { points, systems } from '../../database/schema/systems.js';
+import { and, isNull } from 'drizzle-orm';
+import { points } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
 import { equalsAny } from '../../database/unnest.js';
 import { saveAlarmChanges } from '../alarms/changes.js';
-import { evaluateReadings } from '../alarms/evaluation.js';
+import { evaluateReadings, type AlarmChange } from '../alarms/evaluation.js';
 import { appendEvents, type NewEvent } from '../events/append.js';
-import { lockSystems } from '../systems/access.js';
-import { loadPointStates, type PointState } from '../systems/pointStates.js';
+import { findArchivedSystemIds } from '../systems/access.js';
+import {
+  getSystemIds,
+  lockPoints,
+  type PointState,
+  type PointUpdate,
+} from '../systems/pointStates.js';
 import { applyPointUpdates } from '../systems/statusChanges.js';
 import { sortDistinctReadings, type BatchReading, type ReadingBatch } from './batch.js';
+import { saveCompletedBuckets } from './rollups.js';
 import type { IngestResult } from './schemas.js';
-import { insertReadings } from './storage.js';
+import { insertLateReadings, insertNewReadings } from './storage.js';
 
 /** Omits points that are unknown or archived, or whose system is archived. */
-async function lockPoints(transaction: TenantTransaction, pointIds: string[]) {
-  const isRequested = and(equalsAny(points.id, pointIds), isNull(points.archivedAt));
-  const systemIdQuery = transaction.select({ id: points.systemId }).from(points).where(isRequested);
-  const lockedSystems = await lockSystems(
+async function lockMonitoredPoints(transaction: TenantTransaction, pointIds: string[]) {
+  const lockedPoints = await lockPoints(
     transaction,
-    and(inArray(systems.id, systemIdQuery), isNull(systems.archivedAt)),
+    and(equalsAny(points.id, pointIds), isNull(points.archivedAt)),
   );
-  const pointStates = await loadPointStates(
-    transaction,
-    lockedSystems.map(system => system.id),
-    isRequested,
-  );
-  return { lockedSystems, pointsById: new Map(pointStates.map(point => [point.id, point])) };
+  const archivedSystemIds = await findArchivedSystemIds(transaction, getSystemIds(lockedPoints));
+  return lockedPoints.filter(point => !archivedSystemIds.has(point.systemId));
 }
 
-function evaluatePoint(point: PointState, pointReadings: BatchReading[]) {
-  const distinctReadings = sortDistinctReadings(pointReadings);
-  const latestTimeMs = point.latestReading?.ts.getTime() ?? -Infinity;
-  const newReadings = distinctReadings.filter(reading => reading.ts.getTime() > latestTimeMs);
-  const reading = newReadings.at(-1);
+/** A reading is new when its `ts` is after that of its point's latest reading, and late otherwise. */
+function evaluateBatch({ readingsByPointId }: ReadingBatch, monitoredPoints: PointState[]) {
+  const newReadings: BatchReading[] = [];
+  const lateReadings: BatchReading[] = [];
+  const updates: PointUpdate[] = [];
+  const alarmChanges: AlarmChange[] = [];
+  for (const point of monitoredPoints) {
+    const pointReadings = sortDistinctReadings(readingsByPointId.get(point.id) ?? []);
+    const latestTimeMs = point.latestReading?.ts.getTime() ?? -Infinity;
+    const newPointReadings = pointReadings.filter(({ ts }) => ts.getTime() > latestTimeMs);
+    newReadings.push(...newPointReadings);
+    lateReadings.push(...pointReadings.filter(({ ts }) => ts.getTime() <= latestTimeMs));
+    alarmChanges.push(...evaluateReadings(point, newPointReadings));
+    const reading = newPointReadings.at(-1);
+    if (reading) updates.push({ point, reading });
+  }
+  return { newReadings, lateReadings, updates, alarmChanges };
+}
+
+function buildResult(
+  batch: ReadingBatch,
+  monitoredPoints: PointState[],
+  acceptedCount: number,
+): IngestResult {
+  const monitoredIds = new Set(monitoredPoints.map(point => point.id));
+  const rejectedReadings = [...batch.rejectedReadings];
+  let validCount = 0;
+  for (const [pointId, pointReadings] of batch.readingsByPointId) {
+    if (monitoredIds.has(pointId)) validCount += pointReadings.length;
+    else
+      for (const { index } of pointReadings)
+        rejectedReadings.push({ index, code: 'unknown_point' });
+  }
   return {
-    distinctReadings,
-    alarmChanges: evaluateReadings(point, newReadings),
-    update: reading && { point, reading },
+    acceptedCount,
+    duplicateCount: validCount - acceptedCount,
+    rejectedReadings: rejectedReadings.sort((first, second) => first.index - second.index),
   };
 }
 
@@ -52,37 +80,20 @@ export async function ingestBatch(
   transaction: TenantTransaction,
   batch: ReadingBatch,
 ): Promise<IngestResult> {
-  const { lockedSystems, pointsById } = await lockPoints(transaction, [
+  const monitoredPoints = await lockMonitoredPoints(transaction, [
     ...batch.readingsByPointId.keys(),
   ]);
   const now = new Date();
-  const rejectedReadings = [...batch.rejectedReadings];
-  const evaluations = [];
-  let validCount = 0;
-  for (const [pointId, pointReadings] of batch.readingsByPointId) {
-    const point = pointsById.get(pointId);
-    if (point) {
-      evaluations.push(evaluatePoint(point, pointReadings));
-      validCount += pointReadings.length;
-    } else {
-      rejectedReadings.push(
-        ...pointReadings.map(({ index }) => ({ index, code: 'unknown_point' })),
-      );
-    }
-  }
-
-  const acceptedCount = await insertReadings(
-    transaction,
-    evaluations.flatMap(({ distinctReadings }) => distinctReadings),
+  const { newReadings, lateReadings, updates, alarmChanges } = evaluateBatch(
+    batch,
+    monitoredPoints,
   );
-  const updates = evaluations.flatMap(({ update }) => update ?? []);
-  const statusEvents = await applyPointUpdates(transaction, lockedSystems, updates, now);
-  const alarmChanges = evaluations.flatMap(evaluation => evaluation.alarmChanges);
+
+  await insertNewReadings(transaction, newReadings);
+  const acceptedLateCount = await insertLateReadings(transaction, lateReadings);
+  await saveCompletedBuckets(transaction, updates);
+  const statusEvents = await applyPointUpdates(transaction, updates, now);
   const alarmEvents = await saveAlarmChanges(transaction, alarmChanges, now);
   await appendEvents(transaction, mergeEvents(statusEvents, alarmEvents));
-  return {
-    acceptedCount,
-    duplicateCount: validCount - acceptedCount,
-    rejectedReadings: rejectedReadings.sort((first, second) => first.index - second.index),
-  };
+  return buildResult(batch, monitoredPoints, newReadings.length + acceptedLateCount);
 }

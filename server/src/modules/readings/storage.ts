@@ -1,39 +1,55 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { readingRollups, readings, ROLLUP_BUCKET_SECONDS } from '../../database/schema/readings.js';
-import { points, systems } from '../../database/schema/systems.js';
+import { points } from '../../database/schema/systems.js';
 import type { Tenant, TenantTransaction } from '../../database/tenant.js';
-import { truncateToBucket } from '../../database/time.js';
-import { unnestRows } from '../../database/unnest.js';
-import { lockSystems } from '../systems/access.js';
+import { convertFromEpochMs, truncateToBucket } from '../../database/time.js';
+import { createArrayParameter } from '../../database/unnest.js';
+import { lockPoints } from '../systems/pointStates.js';
 import type { BatchReading } from './batch.js';
+import { buildRollupUpsert, getRollupStartMs, selectBuckets } from './rollups.js';
 
-/** Inserts the readings that are not stored yet, adds them to the rollups and returns their count. */
-export async function insertReadings(
+function buildInsert(orgId: string, batchReadings: BatchReading[]): SQL {
+  return sql`
+    insert into ${readings} (org_id, point_id, ts, value)
+    select ${orgId}, point_id, ${convertFromEpochMs(sql`time_ms`)}, value
+    from unnest(
+      ${createArrayParameter('text', batchReadings, reading => reading.pointId)},
+      ${createArrayParameter('bigint', batchReadings, reading => reading.ts.getTime())},
+      ${createArrayParameter('float8', batchReadings, reading => reading.value)}
+    ) as batch (point_id, time_ms, value)`;
+}
+
+/**
+ * Inserts readings that are newer than the latest of their locked point. They cannot be duplicates,
+ * and ON CONFLICT would double the time of the insert.
+ */
+export async function insertNewReadings(
   transaction: TenantTransaction,
-  batchReadings: BatchReading[],
+  newReadings: BatchReading[],
+): Promise<void> {
+  if (newReadings.length === 0) return;
+  await transaction.execute(buildInsert(transaction.orgId, newReadings));
+}
+
+/**
+ * Inserts those of `lateReadings` that are not stored yet, adds them to the rollups of completed
+ * buckets, and returns their count. It must run before the points' latest readings are updated.
+ */
+export async function insertLateReadings(
+  transaction: TenantTransaction,
+  lateReadings: BatchReading[],
 ): Promise<number> {
+  if (lateReadings.length === 0) return 0;
   const { orgId } = transaction;
-  const rows = batchReadings.map(({ pointId, ts, value }) => ({ orgId, pointId, ts, value }));
-  const result = await transaction.execute<{ count: number }>(sql`
-    with inserted as (
-      insert into ${readings} (org_id, point_id, ts, value) ${unnestRows(readings, rows)}
-      on conflict do nothing
-      returning *
-    ), aggregated as (
-      insert into ${readingRollups} as stored (org_id, point_id, bucket_start, min, max, sum, reading_count)
-      select org_id, point_id, ${truncateToBucket(sql`ts`, ROLLUP_BUCKET_SECONDS)} as bucket_start,
-        min(value), max(value), sum(value), count(*)
-      from inserted
-      group by org_id, point_id, bucket_start
-      on conflict (org_id, point_id, bucket_start) do update set
-        min = least(stored.min, excluded.min),
-        max = greatest(stored.max, excluded.max),
-        sum = stored.sum + excluded.sum,
-        reading_count = stored.reading_count + excluded.reading_count
-    )
-    select count(*)::int from inserted
-  `);
-  return result.rows[0]?.count ?? 0;
+  const openBucketStart = truncateToBucket(points.latestTs, ROLLUP_BUCKET_SECONDS);
+  const completedBuckets = sql`
+    select * from (${selectBuckets(sql`inserted`)}) as inserted_buckets
+    where bucket_start < (select ${openBucketStart} from ${points} where id = point_id)`;
+  const { rows } = await transaction.execute<{ count: number }>(sql`
+    with inserted as (${buildInsert(orgId, lateReadings)} on conflict do nothing returning *),
+      aggregated as (${buildRollupUpsert(orgId, completedBuckets)})
+    select count(*)::int from inserted`);
+  return rows[0]?.count ?? 0;
 }
 
 /**
@@ -45,14 +61,14 @@ export async function deleteReadingsBefore(
   cutoff: Date,
   signal: AbortSignal,
 ): Promise<void> {
-  const bucketStart = truncateToBucket(cutoff, ROLLUP_BUCKET_SECONDS);
+  const bucketStart = new Date(getRollupStartMs(cutoff.getTime()));
   const allPoints = await tenant.runTransaction(transaction =>
-    transaction.select({ id: points.id, systemId: points.systemId }).from(points),
+    transaction.select({ id: points.id }).from(points),
   );
-  for (const { id, systemId } of allPoints) {
+  for (const { id } of allPoints) {
     if (signal.aborted) return;
     await tenant.runTransaction(async transaction => {
-      await lockSystems(transaction, eq(systems.id, systemId));
+      await lockPoints(transaction, eq(points.id, id));
       await transaction
         .delete(readings)
         .where(and(eq(readings.pointId, id), lt(readings.ts, bucketStart)));

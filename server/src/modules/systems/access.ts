@@ -1,6 +1,7 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import { systems } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
+import { equalsAny } from '../../database/unnest.js';
 import { createNotFoundError } from '../../http/errors.js';
 
 export type SystemRow = typeof systems.$inferSelect;
@@ -30,6 +31,17 @@ export async function requireSystemIncludingArchived(
   const [system] = await transaction.select().from(systems).where(eq(systems.id, systemId));
   if (!system) throw createNotFoundError('system', systemId);
   return system;
+}
+
+export async function findArchivedSystemIds(
+  transaction: TenantTransaction,
+  systemIds: string[],
+): Promise<Set<string>> {
+  const rows = await transaction
+    .select({ id: systems.id })
+    .from(systems)
+    .where(and(equalsAny(systems.id, systemIds), isNotNull(systems.archivedAt)));
+  return new Set(rows.map(row => row.id));
 }
 
 /** Like `requireSystem`, and locks the row. The lock mode does not block foreign key checks. */

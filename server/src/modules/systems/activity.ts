@@ -1,5 +1,5 @@
-import { and, isNotNull, lt, max, sql } from 'drizzle-orm';
-import { latestReadings } from '../../database/schema/readings.js';
+import { and, isNotNull, isNull, lt, max, sql } from 'drizzle-orm';
+import { points } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
 import { equalsAny } from '../../database/unnest.js';
 import type { PointStatus, SystemStatus } from './schemas.js';
@@ -11,26 +11,27 @@ export function selectSystemActivity(
   now: Date,
   systemIds?: string[],
 ) {
-  const isStale = lt(latestReadings.ts, getStaleThreshold(now));
+  const isStale = lt(points.latestTs, getStaleThreshold(now));
   return transaction
     .select({
-      systemId: latestReadings.systemId,
-      lastSeenAt: max(latestReadings.ts).as('last_seen_at'),
-      worstPointStatus: sql<PointStatus | null>`max(${latestReadings.status})`.as(
+      systemId: points.systemId,
+      lastSeenAt: max(points.latestTs).as('last_seen_at'),
+      worstPointStatus: sql<PointStatus | null>`max(${points.latestStatus})`.as(
         'worst_point_status',
       ),
       staleReadingCount: sql<number>`count(*) filter (where ${isStale})::int`.as(
         'stale_reading_count',
       ),
     })
-    .from(latestReadings)
+    .from(points)
     .where(
       and(
-        isNotNull(latestReadings.status),
-        systemIds && equalsAny(latestReadings.systemId, systemIds),
+        isNotNull(points.latestTs),
+        isNull(points.archivedAt),
+        systemIds && equalsAny(points.systemId, systemIds),
       ),
     )
-    .groupBy(latestReadings.systemId);
+    .groupBy(points.systemId);
 }
 
 /** Reads the statuses of `systemIds`, and returns a function that looks one up. */

@@ -35,6 +35,14 @@ describe('PUT /platform/systems/:id', () => {
     expect((await organization.viewerClient.get(`/systems/${body.id}`)).body).toEqual(body);
   });
 
+  it.each([undefined, null])('stores decimalPlaces %s as 2', async decimalPlaces => {
+    const pool = await createMonitoredPool(server);
+
+    await putSystem(pool, { ...pool.system, points: [{ id: 'redox', decimalPlaces }] });
+
+    expect(await pool.getPoint()).toMatchObject({ id: 'redox', decimalPlaces: 2 });
+  });
+
   it('clears the coordinates, components and limits that a replacement omits', async () => {
     const pool = await createMonitoredPool(server);
     await putSystem(pool, { ...pool.system, lat: 53.8, lng: -1.55, components: [PUMP] });

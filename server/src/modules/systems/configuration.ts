@@ -1,4 +1,4 @@
-import { and, eq, isNull, not, sql } from 'drizzle-orm';
+import { and, eq, isNull, not, or, sql } from 'drizzle-orm';
 import { components, points, systems } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
 import { equalsAny } from '../../database/unnest.js';
@@ -7,12 +7,34 @@ import { saveAlarmChanges } from '../alarms/changes.js';
 import { closeAlarm, evaluateLimits } from '../alarms/evaluation.js';
 import { appendEvents, type NewEvent } from '../events/append.js';
 import { lockSystems } from './access.js';
-import { loadPointStates, saveLatestReadings } from './pointStates.js';
+import { lockPoints, saveLatestReadings } from './pointStates.js';
 import { getSystem } from './queries.js';
 import type { System, SystemInput } from './schemas.js';
 import { createSystemEvent } from './systemEvents.js';
 
 const DEFAULT_DECIMAL_PLACES = 2;
+
+function matchListedPoints(inputs: SystemInput['points']) {
+  return equalsAny(
+    points.id,
+    inputs.map(input => input.id),
+  );
+}
+
+/**
+ * Locks the system's points and those of `inputs`, which must precede the lock of its row. The
+ * advisory lock prevents a concurrent change from adding a point that this one would not lock.
+ */
+async function lockConfiguration(
+  transaction: TenantTransaction,
+  systemId: string,
+  inputs: SystemInput['points'],
+): Promise<void> {
+  await transaction.execute(
+    sql`select pg_advisory_xact_lock(hashtext(${transaction.orgId}), hashtext(${systemId}))`,
+  );
+  await lockPoints(transaction, or(eq(points.systemId, systemId), matchListedPoints(inputs)));
+}
 
 /** Leaves the row locked. */
 async function upsertSystemRow(
@@ -59,8 +81,8 @@ async function upsertPoints(
   // Sorted, so that two systems that claim the same ids cannot deadlock.
   const rows = inputs
     .map((input, sortIndex) => ({
-      decimalPlaces: DEFAULT_DECIMAL_PLACES,
       ...input,
+      decimalPlaces: input.decimalPlaces ?? DEFAULT_DECIMAL_PLACES,
       orgId,
       systemId,
       sortIndex,
@@ -101,14 +123,12 @@ async function archiveOmittedPoints(
   systemId: string,
   inputs: SystemInput['points'],
 ): Promise<void> {
-  const isListed = equalsAny(
-    points.id,
-    inputs.map(input => input.id),
-  );
   await transaction
     .update(points)
     .set({ archivedAt: new Date() })
-    .where(and(eq(points.systemId, systemId), isNull(points.archivedAt), not(isListed)));
+    .where(
+      and(eq(points.systemId, systemId), isNull(points.archivedAt), not(matchListedPoints(inputs))),
+    );
 }
 
 /** Updates statuses and alarms to match the stored configuration, and returns the alarm events. */
@@ -118,7 +138,7 @@ async function reevaluatePoints(
   { isSystemArchived }: { isSystemArchived: boolean },
 ): Promise<NewEvent[]> {
   const now = new Date();
-  const pointStates = await loadPointStates(transaction, [systemId]);
+  const pointStates = await lockPoints(transaction, eq(points.systemId, systemId));
   await saveLatestReadings(
     transaction,
     pointStates.flatMap(point =>
@@ -139,6 +159,7 @@ export async function saveSystem(
   input: SystemInput,
 ): Promise<System> {
   const { components: componentInputs, points: pointInputs, ...fields } = input;
+  await lockConfiguration(transaction, id, pointInputs);
   await upsertSystemRow(transaction, id, fields);
   await replaceComponents(transaction, id, componentInputs);
   await upsertPoints(transaction, id, pointInputs);
@@ -154,6 +175,7 @@ export async function saveSystem(
 
 /** Archiving an archived system succeeds and changes nothing. */
 export async function archiveSystem(transaction: TenantTransaction, id: string): Promise<void> {
+  await lockConfiguration(transaction, id, []);
   const [system] = await lockSystems(transaction, eq(systems.id, id));
   if (!system) throw createNotFoundError('system', id);
   if (system.archivedAt) return;

@@ -1,10 +1,9 @@
 import { and, isNull, sql, type SQL } from 'drizzle-orm';
 import { alarms } from '../../database/schema/alarms.js';
-import { latestReadings } from '../../database/schema/readings.js';
-import { points } from '../../database/schema/systems.js';
+import { points, pointStatusEnum } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
-import { convertToEpochMs } from '../../database/time.js';
-import { equalsAny, unnestRows } from '../../database/unnest.js';
+import { convertFromEpochMs, convertToEpochMs } from '../../database/time.js';
+import { createArrayParameter } from '../../database/unnest.js';
 import type { MonitoredPoint, TimedValue } from '../alarms/evaluation.js';
 import type { Limits } from './schemas.js';
 import { getPointStatus } from './status.js';
@@ -22,24 +21,34 @@ export interface PointUpdate {
   reading: TimedValue;
 }
 
-/** The caller must hold the locks of `systemIds`; `condition` narrows their points. */
-export async function loadPointStates(
+export function getSystemIds(items: { systemId: string }[]): string[] {
+  return [...new Set(items.map(item => item.systemId))];
+}
+
+/**
+ * Locks the points that match `condition`. A point's lock guards its readings, rollups and alarms.
+ * To prevent deadlocks, a transaction locks points first, then systems, each in id order.
+ */
+export async function lockPoints(
   transaction: TenantTransaction,
-  systemIds: string[],
-  condition?: SQL,
+  condition: SQL | undefined,
 ): Promise<PointState[]> {
   // Drizzle's row mapping takes longer than this query, which returns thousands of rows.
   const { rows } = await transaction.execute<PointRow>(sql`
-    select id, points.system_id as "systemId", archived_at is not null as "isArchived",
+    select id, system_id as "systemId", archived_at is not null as "isArchived",
       warn_low as "warnLow", warn_high as "warnHigh",
       alarm_low as "alarmLow", alarm_high as "alarmHigh",
-      ${convertToEpochMs(latestReadings.ts)} as "timeMs", value
-    from ${points} left join ${latestReadings} on point_id = id
-    where ${and(equalsAny(points.systemId, systemIds), condition)}`);
+      ${convertToEpochMs(points.latestTs)} as "timeMs", latest_value as value
+    from ${points} where ${condition}
+    order by id for no key update`);
+  // With `equalsAny`, the planner would spend milliseconds on an estimate for each id.
+  const isOfLockedPoint = sql`(${alarms.systemId}, ${alarms.pointId}) in (select * from unnest(
+    ${createArrayParameter('text', rows, row => row.systemId)},
+    ${createArrayParameter('text', rows, row => row.id)}))`;
   const activeAlarms = await transaction
     .select()
     .from(alarms)
-    .where(and(equalsAny(alarms.systemId, systemIds), isNull(alarms.endedAt)));
+    .where(and(isOfLockedPoint, isNull(alarms.endedAt)));
   const alarmsByPointId = new Map(activeAlarms.map(alarm => [alarm.pointId, alarm]));
   return rows.map(row => ({
     id: row.id,
@@ -57,19 +66,16 @@ export async function saveLatestReadings(
   updates: PointUpdate[],
 ): Promise<void> {
   if (updates.length === 0) return;
-  const rows = updates.map(({ point, reading }) => ({
-    orgId: transaction.orgId,
-    pointId: point.id,
-    systemId: point.systemId,
-    ts: reading.ts,
-    value: reading.value,
-    status: point.isArchived ? null : getPointStatus(reading.value, point.limits),
-  }));
-  await transaction
-    .insert(latestReadings)
-    .select(unnestRows(latestReadings, rows))
-    .onConflictDoUpdate({
-      target: [latestReadings.orgId, latestReadings.pointId],
-      set: { ts: sql`excluded.ts`, value: sql`excluded.value`, status: sql`excluded.status` },
-    });
+  const getStatus = ({ point, reading }: PointUpdate) =>
+    getPointStatus(reading.value, point.limits);
+  await transaction.execute(sql`
+    update ${points}
+    set latest_ts = ${convertFromEpochMs(sql`time_ms`)}, latest_value = value, latest_status = status
+    from unnest(
+      ${createArrayParameter('text', updates, ({ point }) => point.id)},
+      ${createArrayParameter('bigint', updates, ({ reading }) => reading.ts.getTime())},
+      ${createArrayParameter('float8', updates, ({ reading }) => reading.value)},
+      ${createArrayParameter(pointStatusEnum.enumName, updates, getStatus)}
+    ) as updates (point_id, time_ms, value, status)
+    where id = point_id`);
 }

@@ -1,5 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
-import { latestReadings } from '../../database/schema/readings.js';
+import { and, isNull } from 'drizzle-orm';
 import { points } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
 import { equalsAny } from '../../database/unnest.js';
@@ -27,22 +26,19 @@ export async function listPoints(
       unit: points.unit,
       decimalPlaces: points.decimalPlaces,
       ...limitColumns,
-      status: latestReadings.status,
-      reading: { ts: latestReadings.ts, value: latestReadings.value },
+      status: points.latestStatus,
+      ts: points.latestTs,
+      value: points.latestValue,
     })
     .from(points)
-    .leftJoin(latestReadings, eq(latestReadings.pointId, points.id))
     .where(and(equalsAny(points.systemId, systemIds), isNull(points.archivedAt)))
     .orderBy(points.sortIndex);
   const onlineSystemIds = new Set(
-    rows
-      .filter(row => row.reading && !isReadingStale(row.reading.ts, now))
-      .map(row => row.systemId),
+    rows.filter(row => row.ts && !isReadingStale(row.ts, now)).map(row => row.systemId),
   );
-  return rows.map(({ reading, ...point }) => ({
+  return rows.map(({ ts, value, ...point }) => ({
     ...point,
-    latestReading: reading && { ts: reading.ts.toISOString(), value: reading.value },
-    isStale:
-      reading !== null && isReadingStale(reading.ts, now) && onlineSystemIds.has(point.systemId),
+    latestReading: ts === null || value === null ? null : { ts: ts.toISOString(), value },
+    isStale: ts !== null && isReadingStale(ts, now) && onlineSystemIds.has(point.systemId),
   }));
 }

@@ -120,7 +120,7 @@ const pointInputSchema = z
     id: idSchema,
     name: nameSchema,
     unit: createTextSchema(20).trim(),
-    decimalPlaces: z.int().min(0).max(6).optional().describe('2 when omitted'),
+    decimalPlaces: z.int().min(0).max(6).nullish().describe('2 when omitted'),
     ...limitsSchema.partial().shape,
   })
   .superRefine(checkLimitOrder);

@@ -1,10 +1,11 @@
+import { and, isNotNull, or } from 'drizzle-orm';
 import { systems } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
 import { equalsAny } from '../../database/unnest.js';
 import type { NewEvent } from '../events/append.js';
-import type { LockedSystem } from './access.js';
+import { lockSystems } from './access.js';
 import { loadSystemStatuses } from './activity.js';
-import { saveLatestReadings, type PointUpdate } from './pointStates.js';
+import { getSystemIds, saveLatestReadings, type PointUpdate } from './pointStates.js';
 import type { PointStatus } from './schemas.js';
 import { getPointStatus, isReadingStale } from './status.js';
 import { createSystemEvent } from './systemEvents.js';
@@ -19,24 +20,32 @@ function canChangeSystemStatus({ point, reading }: PointUpdate, now: Date): bool
   const { latestReading } = point;
   return (
     !latestReading ||
-    isReadingStale(latestReading.ts, now) ||
+    isReadingStale(latestReading.ts, now) !== isReadingStale(reading.ts, now) ||
     getPointStatus(latestReading.value, point.limits) !==
       getPointStatus(reading.value, point.limits)
   );
 }
 
+function matchSystemsOf(updates: PointUpdate[]) {
+  return equalsAny(systems.id, getSystemIds(updates.map(update => update.point)));
+}
+
 /** Stores the new latest readings, and returns an event for each system whose status they change. */
 export async function applyPointUpdates(
   transaction: TenantTransaction,
-  lockedSystems: LockedSystem[],
   updates: PointUpdate[],
   now: Date,
 ): Promise<NewEvent[]> {
-  const updatedIds = new Set(
-    updates.filter(update => canChangeSystemStatus(update, now)).map(({ point }) => point.systemId),
-  );
-  const candidates = lockedSystems.filter(
-    system => system.offlineDetectedAt || updatedIds.has(system.id),
+  // Other systems stay unlocked, so that batches with different points of one system run in parallel.
+  const candidates = await lockSystems(
+    transaction,
+    and(
+      matchSystemsOf(updates),
+      or(
+        isNotNull(systems.offlineDetectedAt),
+        matchSystemsOf(updates.filter(update => canChangeSystemStatus(update, now))),
+      ),
+    ),
   );
   const candidateIds = candidates.map(system => system.id);
   const getPreviousStatus = await loadSystemStatuses(transaction, candidateIds, now);
