@@ -13,7 +13,11 @@ function convertToApiError(error: Error, request: IncomingMessage): ApiError {
     return new ApiError(422, 'invalid_request', `body: ${error.message}`);
   }
   if (error instanceof HTTPException && error.status === 415) {
-    return new ApiError(415, 'unsupported_media_type', `Content-Type: ${error.message}`);
+    return new ApiError(
+      415,
+      'unsupported_media_type',
+      `Content-Type is "${request.headers['content-type'] ?? ''}", expected "application/json"`,
+    );
   }
   // A client's disconnect has the same ECONNRESET code as a lost database connection.
   if (error === request.errored) {

@@ -8,8 +8,25 @@ export const idParametersSchema = z.object({ id: idSchema });
 
 export const cursorSchema = z.string().min(1).max(500);
 
-export const timestampSchema = z.iso
-  .datetime({ offset: true })
+/** ISO 8601 also allows `09:30` without seconds, and offsets written `+01` or `+0100`. */
+function normalizeTimestamp(text: string): string {
+  return text
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/(:[\d.]+[+-]\d\d)$/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
+export const timestampSchema = z
+  .string()
+  .max(50, { abort: true })
+  .overwrite(normalizeTimestamp)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      abort: true,
+      error: 'expected an ISO 8601 timestamp with an offset, such as 2026-03-05T09:30:00Z',
+    }),
+  )
   .refine(text => text >= '1900' && text < '2200', 'expected a year from 1900 to 2199');
 
 /** Text of at most `maxLength` characters. PostgreSQL cannot store NUL or an unpaired surrogate. */

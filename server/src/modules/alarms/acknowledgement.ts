@@ -4,7 +4,7 @@ import type { TenantTransaction } from '../../database/tenant.js';
 import { createNotFoundError } from '../../http/errors.js';
 import type { SessionUser } from '../../http/router.js';
 import { appendEvents } from '../events/append.js';
-import { lockSystem } from '../systems/access.js';
+import { requireSystemIncludingArchived } from '../systems/access.js';
 import { listAlarmsByIds } from './queries.js';
 import type { Alarm } from './schemas.js';
 
@@ -21,7 +21,7 @@ export async function acknowledgeAlarm(
   user: SessionUser,
 ): Promise<Alarm> {
   const { systemId, pointId, pointName } = await getAlarm(transaction, alarmId);
-  const system = await lockSystem(transaction, systemId);
+  const system = await requireSystemIncludingArchived(transaction, systemId);
   const { rowCount } = await transaction
     .update(alarms)
     .set({ acknowledgedBy: user.displayName, acknowledgedAt: new Date() })

@@ -97,6 +97,13 @@ describe('POST /alarms/:id/acknowledge', () => {
     expect(body).toMatchObject({ acknowledgedBy: 'Test technician', endedAt: expect.any(String) });
   });
 
+  it('accepts an alarm whose system has been archived', async () => {
+    const { technicianClient, platformClient, system, path } = await createActiveAlarm();
+    await platformClient.delete(`/platform/systems/${system.id}`);
+
+    expect((await technicianClient.post(path)).status).toBe(200);
+  });
+
   it('returns 403 for a viewer', async () => {
     const { viewerClient, path } = await createActiveAlarm();
 

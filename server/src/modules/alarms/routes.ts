@@ -11,6 +11,7 @@ import {
   idSchema,
   idempotencyHeadersSchema,
 } from '../../http/schemas.js';
+import { createOptionalParameter } from '../optionalParameter.js';
 import { alarmPageSchema, alarmSchema } from './schemas.js';
 
 export const listAlarmsRoute = createRoute({
@@ -21,7 +22,10 @@ export const listAlarmsRoute = createRoute({
   summary: 'List the alarms of a system, active ones first, then newest first',
   request: {
     params: idParametersSchema,
-    query: z.object({ pointId: idSchema.optional(), cursor: cursorSchema.optional() }),
+    query: z.object({
+      pointId: createOptionalParameter(idSchema),
+      cursor: createOptionalParameter(cursorSchema),
+    }),
   },
   responses: { 200: describeJson(alarmPageSchema, 'One page of alarms'), ...errorResponses },
 });

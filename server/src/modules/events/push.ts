@@ -1,6 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { matchUser } from '../../database/joins.js';
 import { sessions } from '../../database/schema/auth.js';
 import { pushRegistrations } from '../../database/schema/events.js';
+import { users } from '../../database/schema/users.js';
 import type { TenantTransaction } from '../../database/tenant.js';
 import { equalsAny } from '../../database/unnest.js';
 import { ApiError } from '../../http/errors.js';
@@ -39,7 +41,7 @@ export async function deletePushRegistration(
   await transaction.delete(pushRegistrations).where(eq(pushRegistrations.sessionId, sessionId));
 }
 
-/** Maps each session to its registered categories. A session that has ended has no entry. */
+/** Maps each session to its registered categories. An ended or disabled one has no entry. */
 export async function loadPushCategories(
   transaction: TenantTransaction,
   sessionIds: string[],
@@ -47,7 +49,8 @@ export async function loadPushCategories(
   const rows = await transaction
     .select({ id: sessions.id, categories: pushRegistrations.categories })
     .from(sessions)
+    .innerJoin(users, matchUser(sessions))
     .leftJoin(pushRegistrations, eq(pushRegistrations.sessionId, sessions.id))
-    .where(equalsAny(sessions.id, sessionIds));
+    .where(and(equalsAny(sessions.id, sessionIds), eq(users.disabled, false)));
   return new Map(rows.map(row => [row.id, row.categories ?? []]));
 }

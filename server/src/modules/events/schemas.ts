@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { createTextSchema, cursorSchema, idSchema, timestampSchema } from '../../http/schemas.js';
+import { createOptionalParameter } from '../optionalParameter.js';
 import { systemStatusSchema } from '../systems/schemas.js';
 
 const MAX_WAIT_SECONDS = 50;
@@ -40,7 +41,7 @@ export const eventPageSchema = z
   .openapi('EventPage');
 
 export const eventQuerySchema = z.object({
-  cursor: cursorSchema.optional(),
+  cursor: createOptionalParameter(cursorSchema),
   waitSeconds: z.coerce.number().min(0).max(MAX_WAIT_SECONDS).default(0),
 });
 

@@ -23,6 +23,14 @@ describe('GET /events with waitSeconds', () => {
     expect(await pendingEvents).toMatchObject([{ type: 'alarm_opened', shouldNotify: true }]);
   });
 
+  it('treats an empty cursor and waitSeconds as omitted', async () => {
+    const { viewerClient } = await createMonitoredPool(server);
+
+    const { body } = await viewerClient.get('/events?cursor=&waitSeconds=');
+
+    expect(body).toEqual({ items: [], nextCursor: expect.any(String) });
+  });
+
   it('returns no items and the same cursor at the timeout', async () => {
     const { viewerClient } = await createMonitoredPool(server);
     const { nextCursor } = (await viewerClient.get('/events')).body;
@@ -70,6 +78,23 @@ describe('waitForEvents', () => {
     const pendingBatch = startWait();
 
     await pool.viewerClient.post('/auth/sign-out');
+    await pool.postValues([9, 0]);
+
+    const batch = await pendingBatch;
+    expect(() => createEventPage(batch, pool.viewerClient)).toThrow('session ended');
+  });
+
+  it('gives no events to a user who was disabled during the wait', async () => {
+    const { pool, startWait } = await createWaitContext();
+    const pendingBatch = startWait();
+    const { userId } = pool.viewerClient;
+
+    await pool.platformClient.put(`/platform/users/${userId}`, {
+      email: `${userId}@example.com`,
+      displayName: 'Dana',
+      role: 'viewer',
+      disabled: true,
+    });
     await pool.postValues([9, 0]);
 
     const batch = await pendingBatch;

@@ -1,4 +1,4 @@
-import { and, isNull } from 'drizzle-orm';
+import { and, isNull, lt, or } from 'drizzle-orm';
 import { systems } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
 import { equalsAny } from '../../database/unnest.js';
@@ -26,12 +26,18 @@ async function lockOfflineSystems(
 ): Promise<LockedSystem[]> {
   const candidateIds = await listOfflineSystemIds(transaction, now);
   if (candidateIds.length === 0) return [];
+  const isOutageUnnotified = or(
+    isNull(systems.offlineDetectedAt),
+    isNull(systems.offlineNotifiedAt),
+    lt(systems.offlineNotifiedAt, systems.offlineDetectedAt),
+  );
   const candidates = await lockSystems(
     transaction,
-    and(equalsAny(systems.id, candidateIds), isNull(systems.archivedAt)),
+    and(equalsAny(systems.id, candidateIds), isNull(systems.archivedAt), isOutageUnnotified),
   );
   // A reading may have been committed before the locks were acquired.
-  const offlineIds = new Set(await listOfflineSystemIds(transaction, now, candidateIds));
+  const lockedIds = candidates.map(system => system.id);
+  const offlineIds = new Set(await listOfflineSystemIds(transaction, now, lockedIds));
   return candidates.filter(system => offlineIds.has(system.id));
 }
 
