@@ -65,7 +65,8 @@ export function createReportRoutes(data: InMemoryData) {
         );
       }
       const now = formatTimestamp();
-      const { arrivedAt = report.firstEditedAt ?? now, finishedAt = now } = visitTimes;
+      const arrivedAt = visitTimes.arrivedAt ?? report.firstEditedAt ?? now;
+      const finishedAt = visitTimes.finishedAt ?? now;
       report.status = 'submitted';
       report.submittedBy = context.var.user.displayName;
       report.submittedAt = now;

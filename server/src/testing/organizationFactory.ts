@@ -26,15 +26,13 @@ export async function createSignedInUser(
   const sessionId = randomUUID();
   const accessToken = generateSecret();
   const expiresAt = new Date(Date.now() + SESSION_LIFETIME_MS);
-  await database
-    .insert(users)
-    .values({
-      orgId,
-      id: userId,
-      email: `${userId}@example.com`,
-      displayName: `Test ${role}`,
-      role,
-    });
+  await database.insert(users).values({
+    orgId,
+    id: userId,
+    email: `${userId}@example.com`,
+    displayName: `Test ${role}`,
+    role,
+  });
   await database.insert(sessions).values({ orgId, id: sessionId, userId, expiresAt });
   await database.insert(tokenPairs).values({
     orgId,
@@ -45,8 +43,6 @@ export async function createSignedInUser(
   });
   return { ...createApiClient(server.url, accessToken), userId, sessionId, accessToken };
 }
-
-export type TestOrganization = Awaited<ReturnType<typeof createTestOrganization>>;
 
 /** Inserts an organisation with an API key, a technician and a viewer. */
 export async function createTestOrganization(server: RunningServer, timeZone = 'Europe/Berlin') {
