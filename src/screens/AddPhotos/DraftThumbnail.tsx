@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { PhotoImage } from '../../components/photos/PhotoImage';
 import { TouchTarget } from '../../components/TouchTarget';
@@ -13,7 +14,9 @@ interface DraftThumbnailProps {
   onSelect: (index: number) => void;
 }
 
-export function DraftThumbnail({ uri, index, isSelected, onSelect }: DraftThumbnailProps) {
+/** Memoized, because the drafts change on every keystroke in a caption. */
+export const DraftThumbnail = memo(function DraftThumbnail(props: DraftThumbnailProps) {
+  const { uri, index, isSelected, onSelect } = props;
   const styles = useStyles(createStyles);
   return (
     <TouchTarget
@@ -24,7 +27,7 @@ export function DraftThumbnail({ uri, index, isSelected, onSelect }: DraftThumbn
       <PhotoImage uri={uri} />
     </TouchTarget>
   );
-}
+});
 
 const createStyles = ({ colors, radius }: Theme) =>
   StyleSheet.create({

@@ -40,6 +40,7 @@ export function ReviewStep({
   const contentStyle = useScrollContentStyle();
   const restriction = describeRestriction(report, useCurrentUser(), drafts.length);
   const draft = drafts[index];
+  const isAttaching = activity?.type === 'attach';
   const isEditable = draft !== undefined && !activity;
 
   const renderDraft = (pageDraft: DraftPhoto, isCurrent: boolean) => (
@@ -82,7 +83,7 @@ export function ReviewStep({
             <Skeleton flex={1} height={0} borderRadius={0} />
           </SkeletonGroup>
         )}
-        {drafts.length > 1 && (
+        {drafts.length > 1 && !isAttaching && (
           <ReviewStrip
             editor={editor}
             drafts={drafts}
@@ -105,7 +106,7 @@ export function ReviewStep({
           <CaptionField
             key={draft.id}
             initialCaption={draft.caption}
-            isReadOnly={activity?.type === 'attach'}
+            isReadOnly={isAttaching}
             onChange={caption => void editor.saveCaption(draft.id, caption)}
           />
         )}

@@ -1,6 +1,7 @@
 import { createJpeg, readJpegLabel } from '../../../dev/fakes/syntheticImages';
 import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
 import { readStoredReport } from '../../../dev/testing/storedData';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import { readReport, writeReports } from '../../database/reportRepository';
 import { createDraftEditor } from './draftEditor';
 import { listDraftPhotos } from './draftRecords';
@@ -138,6 +139,21 @@ describe('attach', () => {
     await Promise.all([editor.attachDrafts(), editor.attachDrafts()]);
 
     expect(await readQueuedLabels(phone, session)).toEqual(['frame 1']);
+  });
+
+  it('attaches once when the app is terminated right after a photo was queued', async () => {
+    const { phone, session, editor, captureFrame, relaunch } = await startEditor();
+    for (let index = 0; index < 2; index += 1) await editor.capturePhoto(captureFrame);
+    jest.spyOn(session.queries, 'publishStoredChange').mockReturnValue(new Promise(() => {}));
+    void editor.attachDrafts();
+    await waitUntil(async () =>
+      expect(await readQueuedLabels(phone, session)).toEqual(['frame 1']),
+    );
+
+    const { session: nextSession } = await relaunch();
+    await createDraftEditor(nextSession, 'R-1').attachDrafts();
+
+    expect(await readQueuedLabels(phone, nextSession)).toEqual(['frame 1', 'frame 2']);
   });
 
   it('keeps the rest for another attempt after a failure halfway', async () => {

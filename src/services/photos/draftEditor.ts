@@ -4,7 +4,7 @@ import { readLocalReport } from '../resources/reportResource';
 import type { Session } from '../session/session';
 import { compressPhoto, UndecodableImageError } from './compression';
 import { createActivityRunner } from './draftActivity';
-import type { DraftPhoto } from './draftRecords';
+import { deleteDraftPhotos, type DraftPhoto } from './draftRecords';
 import { createDraftStorage } from './draftStorage';
 import { getPhotoCapacity, MAX_BURST_COUNT } from './photoRules';
 
@@ -82,8 +82,10 @@ export function createDraftEditor(session: Session, reportId: string) {
     const drafts = (await storage.listDrafts()).slice(0, await readReportCapacity());
     await processItems(drafts, async draft => {
       const path = await createUploadFile(draft);
+      const photo = { path, caption: draft.caption.trim() || null, takenAt: draft.takenAt };
+      // One transaction, so that a terminated app never has the photo both queued and as a draft.
       await reportEditor
-        .addPhoto(reportId, { path, caption: draft.caption.trim() || null, takenAt: draft.takenAt })
+        .addPhoto(reportId, photo, transaction => deleteDraftPhotos(transaction, [draft]))
         .finally(() => fileSystem.deletePath(path));
       await storage.deleteDrafts([draft]);
     });

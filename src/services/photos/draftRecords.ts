@@ -28,3 +28,11 @@ export async function updateDraftPhotos(
 ): Promise<void> {
   await draftPhotosSetting.write(transaction, updateDrafts(await listDraftPhotos(transaction)));
 }
+
+export function deleteDraftPhotos(
+  transaction: Transaction,
+  deletedDrafts: DraftPhoto[],
+): Promise<void> {
+  const deletedIds = new Set(deletedDrafts.map(draft => draft.id));
+  return updateDraftPhotos(transaction, drafts => drafts.filter(({ id }) => !deletedIds.has(id)));
+}

@@ -1,7 +1,9 @@
 import uuid from 'react-native-uuid';
+import type { Transaction } from '../../database/database';
 import { replaceFile } from '../../utils/files';
 import type { SessionContext } from '../session/sessionContext';
 import {
+  deleteDraftPhotos,
   DRAFT_PHOTOS_KEY,
   listDraftPhotos,
   updateDraftPhotos,
@@ -14,32 +16,31 @@ export function createDraftStorage(context: SessionContext, reportId: string) {
   const { clock, database, directories, queries } = context;
   const { fileSystem } = context.device;
   const getDraftPath = (draft: DraftPhoto) => getPhotoPaths(directories, draft).draft;
-  const publishChange = () => queries.publishStoredChange([DRAFT_PHOTOS_KEY]);
 
-  async function changeDrafts(updateDrafts: (drafts: DraftPhoto[]) => DraftPhoto[]) {
-    await database.runTransaction(transaction => updateDraftPhotos(transaction, updateDrafts));
-    await publishChange();
+  async function changeDrafts(change: (transaction: Transaction) => Promise<void>) {
+    await database.runTransaction(change);
+    await queries.publishStoredChange([DRAFT_PHOTOS_KEY]);
   }
 
   /** Moves the JPEG at `temporaryPath`. */
-  async function addDraft(temporaryPath: string): Promise<void> {
+  function addDraft(temporaryPath: string): Promise<void> {
     const draft = { id: uuid.v4(), reportId, caption: '', takenAt: clock.getTimestamp() };
-    await database.runTransaction(async transaction => {
+    return changeDrafts(async transaction => {
       await updateDraftPhotos(transaction, drafts => [...drafts, draft]);
       await replaceFile(fileSystem, temporaryPath, getDraftPath(draft));
     });
-    await publishChange();
   }
 
-  async function deleteDrafts(deletedDrafts: DraftPhoto[]): Promise<void> {
-    const deletedIds = new Set(deletedDrafts.map(draft => draft.id));
-    await changeDrafts(drafts => drafts.filter(draft => !deletedIds.has(draft.id)));
-    for (const draft of deletedDrafts) await fileSystem.deletePath(getDraftPath(draft));
+  async function deleteDrafts(drafts: DraftPhoto[]): Promise<void> {
+    await changeDrafts(transaction => deleteDraftPhotos(transaction, drafts));
+    for (const draft of drafts) await fileSystem.deletePath(getDraftPath(draft));
   }
 
   function saveCaption(id: string, caption: string): Promise<void> {
-    return changeDrafts(drafts =>
-      drafts.map(draft => (draft.id === id ? { ...draft, caption } : draft)),
+    return changeDrafts(transaction =>
+      updateDraftPhotos(transaction, drafts =>
+        drafts.map(draft => (draft.id === id ? { ...draft, caption } : draft)),
+      ),
     );
   }
 
