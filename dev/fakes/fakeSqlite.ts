@@ -6,7 +6,7 @@ const TRANSACTION_START_PATTERN = /^\s*begin\b/i;
 const TRANSACTION_END_PATTERN = /^\s*(commit|end|rollback)(\s+transaction)?\s*;?\s*$/i;
 const QUERY_PATTERN = /^\s*select\b/i;
 
-/** SQLite in WebAssembly. Each commit rewrites the database file on the phone's disk. */
+/** SQLite in WebAssembly. Each committed write rewrites the database file on the phone's disk. */
 export function createFakeSqlite(launch: Launch, config?: SqlJsConfig): SqliteDriver {
   const { disk, signal, createNativeCall } = launch;
 
@@ -18,6 +18,7 @@ export function createFakeSqlite(launch: Launch, config?: SqlJsConfig): SqliteDr
     const loadDatabase = () => new Database(new Uint8Array(disk.readFile(path)));
     let database = loadDatabase();
     let isInTransaction = false;
+    let hasUnsavedWrites = false;
     signal.addEventListener('abort', () => database.close());
 
     function readRows(sql: string, parameters: SqliteValue[] = []): SqliteValue[][] {
@@ -32,6 +33,7 @@ export function createFakeSqlite(launch: Launch, config?: SqlJsConfig): SqliteDr
     }
 
     function saveDatabase(): void {
+      hasUnsavedWrites = false;
       // `export` reopens the connection, which resets this pragma.
       const foreignKeys = readRows('pragma foreign_keys').flat().join();
       try {
@@ -49,8 +51,9 @@ export function createFakeSqlite(launch: Launch, config?: SqlJsConfig): SqliteDr
       runStatement: createNativeCall((sql, parameters) => {
         const rows = readRows(sql, parameters);
         if (TRANSACTION_START_PATTERN.test(sql)) isInTransaction = true;
-        if (TRANSACTION_END_PATTERN.test(sql)) isInTransaction = false;
-        if (!isInTransaction && !QUERY_PATTERN.test(sql) && disk.hasFile(path)) saveDatabase();
+        else if (TRANSACTION_END_PATTERN.test(sql)) isInTransaction = false;
+        else if (!QUERY_PATTERN.test(sql)) hasUnsavedWrites = true;
+        if (!isInTransaction && hasUnsavedWrites && disk.hasFile(path)) saveDatabase();
         return rows;
       }),
       close: createNativeCall(() => database.close()),
