@@ -44,6 +44,9 @@ export function FindingsField({
     if (latestState.status === 'saved' && latestState.text === report.findings) draft.clearText();
   }, [draft, draftState, report.findings]);
 
+  // An input that unmounts while focused emits no blur event.
+  useEffect(() => () => onFocusChange(false), [onFocusChange]);
+
   return (
     <Card style={[styles.card, isFocused && styles.focused, isUnsaved && styles.invalid]}>
       <ThemedTextInput

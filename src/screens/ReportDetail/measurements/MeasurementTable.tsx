@@ -6,6 +6,7 @@ import { StatusLine } from '../../../components/reports/StatusLine';
 import { STATUS_APPEARANCE } from '../../../components/statusAppearance';
 import { ThemedText } from '../../../components/ThemedText';
 import { TouchTarget } from '../../../components/TouchTarget';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { Measurement, SensorValue } from '../../../networking/generated/api';
 import type { LocalReport } from '../../../services/outbox/overlay';
 import type { Theme } from '../../../theme/theme';
@@ -110,11 +111,12 @@ const MeasurementRow = memo(function MeasurementRow({
 
 function ValueCell({ label, valueText, unit, status }: ReturnType<typeof getCell>) {
   const styles = useStyles(createStyles);
+  const isNarrowWindow = useIsNarrowWindow();
   const alertTone = status?.tone === 'alarm' || status?.tone === 'warning' ? status.tone : null;
   const secondaryColor = alertTone ?? 'onSurfaceVariant';
   return (
     <View style={[styles.cell, alertTone && styles[alertTone]]}>
-      <View style={styles.cellHeader}>
+      <View style={!isNarrowWindow && styles.cellHeader}>
         <ThemedText variant="footnote" color={secondaryColor}>
           {label}
         </ThemedText>

@@ -4,9 +4,6 @@ import type {
   SensorSnapshot,
 } from '../../../networking/generated/api';
 import type { LocalReport } from '../../../services/outbox/overlay';
-import { MINUTE_MS } from '../../../utils/durations';
-
-const MAX_CURRENT_AGE_MS = MINUTE_MS;
 
 type SensorValues = SensorSnapshot['items'];
 
@@ -14,14 +11,6 @@ type SensorValues = SensorSnapshot['items'];
 export interface VisitValues {
   asFound: SensorValues | undefined;
   asLeft: SensorValues | undefined;
-}
-
-/** Whether stored points still hold the sensors' latest readings. */
-export function arePointsCurrent(
-  { isOutdated, refreshedAt = 0 }: { isOutdated: boolean; refreshedAt: number | undefined },
-  nowMs: number,
-): boolean {
-  return !isOutdated && nowMs - refreshedAt <= MAX_CURRENT_AGE_MS;
 }
 
 export function listLatestValues(points: MeasuringPoint[]): SensorValues {

@@ -1,14 +1,8 @@
 import { useMemo } from 'react';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useSensorSnapshot } from '../../../hooks/useReports';
 import { usePoints } from '../../../hooks/useSystems';
 import type { LocalReport } from '../../../services/outbox/overlay';
-import {
-  arePointsCurrent,
-  describePreview,
-  listLatestValues,
-  previewMeasurements,
-} from './measurementPreview';
+import { describePreview, listLatestValues, previewMeasurements } from './measurementPreview';
 
 const NO_READING_NOTE = 'A dash means no reading in the 15 minutes before that time.';
 
@@ -16,12 +10,13 @@ const NO_READING_NOTE = 'A dash means no reading in the 15 minutes before that t
 export function useMeasurements(report: LocalReport) {
   const { systemId, isSubmitQueued, measurements } = report;
   const isOpen = report.status === 'open';
-  const pointsQuery = usePoints(systemId, { isLive: true, isRefreshEnabled: isOpen });
-  const points = pointsQuery.data;
-  const isCurrent = useCurrentTime(nowMs => arePointsCurrent(pointsQuery, nowMs));
+  const { data: points, isOutdated } = usePoints(systemId, {
+    isLive: true,
+    isRefreshEnabled: isOpen,
+  });
   const latestValues = useMemo(
-    () => (points && isCurrent ? listLatestValues(points) : undefined),
-    [points, isCurrent],
+    () => (points && !isOutdated ? listLatestValues(points) : undefined),
+    [points, isOutdated],
   );
   const arrivedAt = report.arrivedAt ?? report.firstEditedAt;
   const asFound = useSensorSnapshot(systemId, isOpen ? arrivedAt : null);
