@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
 import { TouchTarget, type TouchTargetProps } from './TouchTarget';
 
-export type ButtonVariant = 'primary' | 'tonal' | 'destructive' | 'neutral';
+type ButtonVariant = 'primary' | 'tonal' | 'destructive' | 'neutral';
 
 const VARIANT_COLORS: Record<ButtonVariant, { background: ColorName; foreground: ColorName }> = {
   primary: { background: 'primary', foreground: 'onPrimary' },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Resource } from '../services/resources/resource';
 import { useStoredQuery, type RefreshOptions, type StoredQuery } from './useStoredQuery';
 
-export interface PagedQuery<Data> extends StoredQuery<Data> {
+interface PagedQuery<Data> extends StoredQuery<Data> {
   /** Shows more stored rows at once, and fetches the pages that they belong to. */
   loadMore: () => void;
 }

@@ -19,7 +19,7 @@ export function describeAlarmPeriod({ startedAt, endedAt }: Alarm, nowMs: number
 }
 
 /** "high 8.62", "low 6.41". */
-export function describeAlarmExtreme({
+function describeAlarmExtreme({
   direction,
   extremeValue,
   limitValue,

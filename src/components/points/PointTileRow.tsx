@@ -5,7 +5,7 @@ import { Skeleton, SkeletonGroup } from '../Skeleton';
 import { getPointDisplay, type PointContext } from './pointDisplay';
 import { POINT_TILE_HEIGHT, PointTile } from './PointTile';
 
-export type PointPair = readonly [MeasuringPoint, MeasuringPoint | undefined];
+type PointPair = readonly [MeasuringPoint, MeasuringPoint | undefined];
 
 export function pairPoints(points: readonly MeasuringPoint[]): PointPair[] {
   return points.flatMap((point, index) =>

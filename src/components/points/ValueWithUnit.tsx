@@ -15,13 +15,16 @@ interface ValueWithUnitProps {
 
 /** The longest value that fits a tile at full size on a 320 pt screen. */
 const FULL_SIZE_LENGTH = 6;
+/** The natural line height of Poppins. A row keeps its height when a long value shrinks. */
+const LINE_HEIGHT_RATIO = 1.5;
 
 /** A number is never truncated: a long one shrinks, and the unit wraps below it. */
 export function ValueWithUnit({ valueText, unit, variant, color, trailing }: ValueWithUnitProps) {
   const scale = Math.min(1, (FULL_SIZE_LENGTH + 1) / (valueText.length + 1));
-  const fontSize = Math.max(TYPOGRAPHY[variant].fontSize * scale, TYPOGRAPHY.footnote.fontSize);
+  const fullFontSize = TYPOGRAPHY[variant].fontSize;
+  const fontSize = Math.max(fullFontSize * scale, TYPOGRAPHY.footnote.fontSize);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { minHeight: fullFontSize * LINE_HEIGHT_RATIO }]}>
       <ThemedText
         variant={variant}
         color={color}
@@ -45,6 +48,12 @@ export function ValueWithUnit({ valueText, unit, variant, color, trailing }: Val
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'baseline',
+    columnGap: 3,
+  },
   trailing: { marginLeft: 'auto', alignSelf: 'center' },
 });

@@ -1,7 +1,7 @@
 import type { Limits, PointStatus } from '../../networking/generated/api';
 
 /** The values that have one status. The outermost zones extend to infinity. */
-export interface LimitZone {
+interface LimitZone {
   status: PointStatus;
   low: number;
   high: number;

@@ -12,7 +12,7 @@ const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 export type Interval = readonly [start: number, end: number];
 
-export interface Tick {
+interface Tick {
   value: number;
   label: string;
 }

@@ -22,6 +22,14 @@ it('opens on the master data, location and components', async () => {
   expect(await screen.findByText('Pump · SN 48-22107 · Part DP-0704')).toBeVisible();
 });
 
+it('says when a field of the master data is empty', async () => {
+  await openMainPool({
+    beforeLaunch: ({ server }) => server.data.systems.forEach(system => (system.customerName = '')),
+  });
+
+  expect(screen.getByText('Not recorded')).toBeVisible();
+});
+
 it.each([
   ['Open documents', 'Documents'],
   ['Open dashboard', 'Live'],

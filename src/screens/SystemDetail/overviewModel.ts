@@ -7,7 +7,7 @@ export function getMasterData(system: System): { label: string; value: string }[
     { label: 'Type', value: system.systemType },
     { label: 'Installed', value: formatCalendarDate(system.installDate) },
     { label: 'Customer', value: system.customerName },
-  ];
+  ].map(({ label, value }) => ({ label, value: value || 'Not recorded' }));
 }
 
 /** With decimal points in every locale, as map apps expect. */

@@ -6,7 +6,7 @@ import type { Alarm, MeasuringPoint, SystemSummary } from '../../networking/gene
 import { appendUnit, formatCount, formatLimit, formatMeasurement } from '../../utils/numberFormat';
 import { formatDateTime } from '../../utils/timeFormat';
 
-export interface SystemHeadline {
+interface SystemHeadline {
   title: string;
   detail: string;
   /** The point whose chart explains the headline. */

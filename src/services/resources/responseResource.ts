@@ -11,7 +11,7 @@ import type { Resource } from './resource';
 import type { WriteGuard } from './writeGuard';
 
 /** A resource that is stored as one whole response. */
-export interface ResponseResource<Data> extends Resource<Data> {
+interface ResponseResource<Data> extends Resource<Data> {
   read: (transaction: Transaction) => Promise<Stored<Data> | null>;
   createRow: (data: Data, refreshedAt: number) => ResponseRow;
 }
