@@ -1,36 +1,29 @@
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components/Button';
-import { describeDownload, hasFailed } from '../../components/documents/downloadText';
+import { useState } from 'react';
+import { hasFailed } from '../../components/documents/downloadText';
 import { IconButton } from '../../components/IconButton';
 import { NavigationHeader } from '../../components/NavigationHeader';
-import { Notice } from '../../components/Notice';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDownload, useDownloadActions } from '../../hooks/useDocuments';
 import { usePdfShare } from '../../hooks/usePdfShare';
 import { useSession } from '../../hooks/useSession';
 import type { SystemDocument } from '../../networking/generated/api';
-import { SPACING } from '../../theme/scales';
 import { formatFileSize } from '../../utils/numberFormat';
 import { formatDate } from '../../utils/timeFormat';
 import { PageSkeleton } from './PageSkeleton';
-import { PdfPages } from './PdfPages';
+import { PdfPages, type PagePosition } from './PdfPages';
 import { useDocumentFile } from './useDocumentFile';
 import { ViewerFailure } from './ViewerFailure';
+import { ViewerToolbar } from './ViewerToolbar';
 
 export function DocumentViewer({ document }: { document: SystemDocument }) {
   const { loadDocument } = useSession().documents;
-  const { bottom } = useSafeAreaInsets();
   const { file, reloadFile } = useDocumentFile(document);
   const download = useDownload(document);
   const { startDownloads } = useDownloadActions();
   const { sharePdf, progress: shareProgress } = usePdfShare();
-  const statusText = download && describeDownload(download).text;
-  const detailText = `${formatDate(document.createdAt)} · ${formatFileSize(document.sizeBytes)}`;
-  const hasLoadFailed = file.status === 'failed' || file.status === 'storageFull';
-  useAnnouncement(download?.status === 'available' ? statusText : null);
+  const [position, setPosition] = useState<PagePosition | null>(null);
 
   const startDownload = () => startDownloads([document]);
+  // A displayed file can be shared even after the connection is lost.
   const shareDocument = () =>
     void sharePdf(document.title, async options =>
       file.status === 'loaded' ? file.path : loadDocument(document, options),
@@ -41,29 +34,11 @@ export function DocumentViewer({ document }: { document: SystemDocument }) {
     if (hasFailed(download)) startDownload();
   }
 
-  function renderBody() {
-    switch (file.status) {
-      case 'loading':
-        return <PageSkeleton progress={file.progress} />;
-      case 'loaded':
-        return <PdfPages path={file.path} onShare={shareDocument} />;
-      case 'offline':
-        return <ViewerFailure reason={download?.isReplacement ? 'replaced' : 'offline'} />;
-      default:
-        return (
-          <ViewerFailure
-            reason={file.status}
-            action={{ label: 'Retry', onPress: retryTransfers }}
-          />
-        );
-    }
-  }
-
   return (
     <>
       <NavigationHeader
         title={document.title}
-        subtitle={statusText && !hasFailed(download) ? statusText : detailText}
+        subtitle={`${formatDate(document.createdAt)} · ${formatFileSize(document.sizeBytes)}`}
         actions={
           <IconButton
             icon="share-nodes"
@@ -73,30 +48,18 @@ export function DocumentViewer({ document }: { document: SystemDocument }) {
           />
         }
       />
-      {statusText !== undefined && hasFailed(download) && !hasLoadFailed && (
-        <Notice
-          icon="download"
-          tone="alarm"
-          message={statusText}
-          action={{ label: 'Retry', onPress: startDownload }}
-          style={styles.notice}
-        />
+      {file.status === 'loading' && <PageSkeleton progress={file.progress} />}
+      {file.status === 'loaded' && (
+        <PdfPages path={file.path} onPositionChange={setPosition} onShare={shareDocument} />
       )}
-      {renderBody()}
-      {!download && !hasLoadFailed && (
-        <Button
-          label="Download"
-          icon="download"
-          isCompact
-          onPress={startDownload}
-          style={[styles.downloadButton, { bottom }]}
-        />
+      {file.status === 'offline' && (
+        <ViewerFailure reason={download?.isReplacement ? 'replaced' : 'offline'} />
+      )}
+      {file.status === 'failed' || file.status === 'storageFull' ? (
+        <ViewerFailure reason={file.status} action={{ label: 'Retry', onPress: retryTransfers }} />
+      ) : (
+        <ViewerToolbar position={position} download={download} onDownload={startDownload} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  downloadButton: { position: 'absolute', right: SPACING.lg, marginBottom: SPACING.sm },
-  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
-});
