@@ -57,8 +57,9 @@ export function createApi(client: HttpClient, runAuthorized: Authorizer, downloa
         onUploadProgress: (fraction: number) => void,
       ) => {
         const body = new FormData();
-        for (const [name, value] of Object.entries(upload)) {
-          if (value !== undefined) body.append(name, value as string | Blob);
+        const fields = Object.entries(upload) as [string, string | Blob | undefined][];
+        for (const [name, value] of fields) {
+          if (value !== undefined) body.append(name, value);
         }
         const path = `/reports/${reportId}/photos`;
         return sendRequest<Schema.ReportPhoto>({
