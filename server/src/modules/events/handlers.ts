@@ -31,13 +31,13 @@ export function createEventsRouter(dependencies: Dependencies) {
     }
     const position = decodePosition(cursor);
     const sessionIds = user ? [user.sessionId] : [];
-    let batch = await tenant.runTransaction(transaction =>
-      readEventBatch(transaction, position, sessionIds),
-    );
-    if (!batch && waitSeconds > 0) {
-      const timeoutMs = waitSeconds * 1000;
-      batch = await watcher.waitForEvents({ tenant, position, sessionIds, timeoutMs, signal });
-    }
+    const timeoutMs = waitSeconds * 1000;
+    const batch =
+      timeoutMs > 0
+        ? await watcher.waitForEvents({ tenant, position, sessionIds, timeoutMs, signal })
+        : await tenant.runTransaction(transaction =>
+            readEventBatch(transaction, position, sessionIds),
+          );
     return batch ? createEventPage(batch, user) : { items: [], nextCursor: cursor };
   }
 

@@ -18,6 +18,8 @@ interface WaitRequest {
 }
 
 interface Waiter extends WaitRequest {
+  /** Set after the first read, which validates `position` and finds the events that exist already. */
+  timeout?: NodeJS.Timeout;
   resolve(batch: EventBatch | null): void;
   reject(error: unknown): void;
 }
@@ -26,7 +28,7 @@ function getGroupKey({ tenant, position }: Waiter): string {
   return `${tenant.orgId}/${encodePosition(position)}`;
 }
 
-/** Answers every waiter of `group`, which share an organisation and a position, from one read. */
+/** Serves every waiter of `group`, which share an organisation and a position, from one read. */
 async function deliverEvents(group: Waiter[]): Promise<void> {
   if (!group[0]) return;
   const { tenant, position } = group[0];
@@ -35,7 +37,10 @@ async function deliverEvents(group: Waiter[]): Promise<void> {
     const batch = await tenant.runTransaction(transaction =>
       readEventBatch(transaction, position, sessionIds),
     );
-    for (const waiter of group) waiter.resolve(batch);
+    for (const waiter of group) {
+      if (batch) waiter.resolve(batch);
+      else waiter.timeout ??= setTimeout(() => waiter.resolve(null), waiter.timeoutMs).unref();
+    }
   } catch (error) {
     for (const waiter of group) waiter.reject(error);
   }
@@ -43,14 +48,15 @@ async function deliverEvents(group: Waiter[]): Promise<void> {
 
 /**
  * Lets requests wait for events without holding a connection. While any request waits, one query
- * in each interval reads the event counters of all their organisations.
+ * in each interval reads the event counters of all their organisations. First reads are shared too,
+ * because every phone sends its next request at the same moment after an event.
  */
 export function createEventWatcher({ database, shutdownSignal }: Dependencies) {
   const waiters = new Set<Waiter>();
   let isPolling = false;
   shutdownSignal.addEventListener('abort', () => waiters.forEach(waiter => waiter.resolve(null)));
 
-  async function listWaitersWithEvents(): Promise<Waiter[]> {
+  async function listWaitersToRead(): Promise<Waiter[]> {
     // Copied before the query, because a later waiter's position can be newer than its result.
     const candidates = [...waiters];
     const orgIds = [...new Set(candidates.map(waiter => waiter.tenant.orgId))];
@@ -60,7 +66,8 @@ export function createEventWatcher({ database, shutdownSignal }: Dependencies) {
       .where(equalsAny(eventCounters.orgId, orgIds));
     const counters = new Map(rows.map(row => [row.orgId, row.lastSequenceNumber]));
     return candidates.filter(
-      ({ tenant, position }) => (counters.get(tenant.orgId) ?? 0) !== position.sequenceNumber,
+      ({ tenant, position, timeout }) =>
+        !timeout || (counters.get(tenant.orgId) ?? 0) !== position.sequenceNumber,
     );
   }
 
@@ -69,7 +76,7 @@ export function createEventWatcher({ database, shutdownSignal }: Dependencies) {
     await sleep(POLL_INTERVAL_MS);
     while (waiters.size > 0) {
       try {
-        const groups = groupBy(await listWaitersWithEvents(), getGroupKey);
+        const groups = groupBy(await listWaitersToRead(), getGroupKey);
         await Promise.all([...groups.values()].map(deliverEvents));
       } catch (error) {
         for (const waiter of waiters) waiter.reject(error);
@@ -83,15 +90,13 @@ export function createEventWatcher({ database, shutdownSignal }: Dependencies) {
   async function waitForEvents(request: WaitRequest): Promise<EventBatch | null> {
     if (shutdownSignal.aborted || request.signal.aborted) return null;
     let waiter: Waiter;
-    let timeout: NodeJS.Timeout;
     return new Promise<EventBatch | null>((resolve, reject) => {
       waiter = { ...request, resolve, reject };
-      timeout = setTimeout(() => resolve(null), request.timeoutMs);
       request.signal.addEventListener('abort', () => resolve(null));
       waiters.add(waiter);
       if (!isPolling) void pollCounters();
     }).finally(() => {
-      clearTimeout(timeout);
+      clearTimeout(waiter.timeout);
       waiters.delete(waiter);
     });
   }
