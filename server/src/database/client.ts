@@ -5,11 +5,14 @@ import type { Logger } from 'pino';
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** TCP probes detect a database host that disappears without closing its connections. */
 const KEEP_ALIVE_DELAY_MS = 10_000;
-/**
- * In other time zones, an old timestamp has an offset with seconds, which `Date` cannot parse.
- * JIT compilation takes longer than any of the queries that it would speed up.
- */
-const SESSION_SETTINGS = `set timezone = 'UTC'; set jit = off`;
+const SESSION_SETTINGS = [
+  // In other time zones, an old timestamp has an offset with seconds, which `Date` cannot parse.
+  `set timezone = 'UTC'`,
+  // Compilation takes longer than any of the queries that it would speed up.
+  'set jit = off',
+  // The default assumes a rotating disk, and scans 60,000 points to find the 1,000 of a batch.
+  'set random_page_cost = 1.1',
+].join('; ');
 
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 

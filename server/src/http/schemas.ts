@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 
-export const ID_PATTERN = /^[A-Za-z0-9][A-Za-z0-9._-]{0,63}$/;
+const ID_PATTERN = /^[A-Za-z0-9][A-Za-z0-9._-]{0,63}$/;
 
 export const idSchema = z.string().regex(ID_PATTERN);
 

@@ -10,7 +10,7 @@ export interface TimedValue {
   value: number;
 }
 
-export interface AlarmState extends LimitViolation {
+interface AlarmState extends LimitViolation {
   id: string;
   systemId: string;
   pointId: string;
