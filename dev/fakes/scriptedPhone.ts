@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { OAUTH_CLIENT } from '../demo/signIn';
 import type { Transport } from './network';
 import { createPhone } from './phone';
@@ -16,6 +17,8 @@ export type ScriptedPhone = ReturnType<typeof createScriptedPhone>;
  * passes the fingerprint check, picks no photo and cancels the hosted sign-in page.
  */
 export function createScriptedPhone(transport: Transport, state?: Partial<PhoneState>) {
+  // Node warns at 11 listeners. A session's signal has one per service, pending request and delay.
+  setMaxListeners(50);
   const imaging = createSyntheticImaging();
   const phone = createPhone({ transport, imaging, redirectUri: OAUTH_CLIENT.redirect_uri, state });
   const { prompts } = phone;

@@ -1,8 +1,3 @@
-import { setMaxListeners } from 'node:events';
-
-// A session's signal has one listener for each service, pending request and delay.
-setMaxListeners(50);
-
 jest.mock(
   'react-native-safe-area-context',
   () =>
