@@ -115,6 +115,7 @@ export function createNetwork(store: PhoneStore, transport: Transport) {
     isServerReachable: () => ['online', 'slow'].includes(store.getState().networkMode),
     sendRequest,
     addInterceptor,
+    clearInterceptors: () => interceptors.clear(),
     /** Returns the function that removes the fault. */
     injectFault: (rule: FaultRule) => addInterceptor(createFaultInterceptor(rule)),
   };
