@@ -55,6 +55,23 @@ test('"Search instead" focuses the search field', async ({ app, page, phone, org
   await expect(app.getByPlaceholder('Name or serial number')).toBeFocused();
 });
 
+test('a tap inside the frame reaches the camera, which focuses on it', async ({
+  app,
+  page,
+  phone,
+  organization,
+}) => {
+  await phone.signIn(await organization.createUser());
+  await openScanner(app, page);
+
+  const isTapTarget = await app.getByRole('img', { name: 'Scanner running' }).evaluate(camera => {
+    const { width, height } = camera.getBoundingClientRect();
+    return camera.contains(camera.ownerDocument.elementFromPoint(width / 2, height / 3));
+  });
+
+  expect(isTapTarget).toBe(true);
+});
+
 test('the QR code on a shared datasheet opens its system', async ({
   app,
   page,

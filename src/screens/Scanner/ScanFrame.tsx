@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { RADIUS } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -36,19 +36,26 @@ export function ScanFrame({ top, size, tone }: ScanFrameProps) {
   // On Android, `height` can exclude the system bars that the picture extends under.
   const windowPath = `M0 0H${width}V${2 * height}H0Z`;
   return (
-    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Path
-        d={`${windowPath} ${createFramePath(left, top, size, 'l')}Z`}
-        fill={colors.scrim}
-        fillRule="evenodd"
-      />
-      <Path
-        d={createFramePath(left, top, size, 'm')}
-        fill="none"
-        stroke={colors[tone]}
-        strokeWidth={5}
-        strokeLinecap="round"
-      />
-    </Svg>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Svg width="100%" height="100%">
+        <Path
+          d={`${windowPath} ${createFramePath(left, top, size, 'l')}Z`}
+          fill={colors.scrim}
+          fillRule="evenodd"
+        />
+        <Path
+          d={createFramePath(left, top, size, 'm')}
+          fill="none"
+          stroke={colors[tone]}
+          strokeWidth={5}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The camera view below handles tap to focus and pinch to zoom.
+  overlay: { pointerEvents: 'none' },
+});

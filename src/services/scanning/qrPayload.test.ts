@@ -21,6 +21,8 @@ it.each([
   'https://host/systems/S%2D100',
   'https://host/systems/view?systemId=S-100',
   'https://host/de/systems/S-100/reports/R-1',
+  'https://host/systems/S-100?systemId=',
+  'https://host/systems/S-100?from=/open?systemId=S-200',
   'HTTPS://HOST/SYSTEMS/S-100',
 ])('reads S-100 from %j', payload => {
   expect(parseSystemId(payload)).toBe('S-100');

@@ -3,7 +3,7 @@ const LABEL_PATTERN = /^sys:\s*(.*)$/i;
 /** Captures the path, the query and the fragment. */
 const URL_PATTERN = /^https?:\/\/[^\s/?#]+(\/[^\s?#]*)?(\?[^\s#]*)?(?:#(\S*))?$/i;
 const PATH_PATTERN = /^(?:[^?]*\/)?systems?\/([^/?]+)/i;
-const QUERY_PATTERN = /[?&]system_?id=([^&]*)/i;
+const QUERY_PATTERN = /^[^?]*\?(?:.*&)?system_?id=([^&]+)/i;
 
 function decodeComponent(component: string): string | undefined {
   try {

@@ -5,6 +5,7 @@ import { parseSystemId } from './qrPayload';
 
 type LookupFailure = 'notFound' | 'unreachable' | 'failed';
 export type ScanStatus = 'checking' | 'unrecognized' | LookupFailure;
+type LookupResult = 'checking' | 'found' | LookupFailure;
 
 /** How long a code that stays in view repeats its result before it is looked up again. */
 const RETRY_DELAYS_MS: Record<LookupFailure, number> = {
@@ -25,7 +26,8 @@ export type ScanHandler = ReturnType<typeof createScanHandler>;
 
 /** Turns the camera's stream of payloads, one for each frame, into at most one match. */
 export function createScanHandler(context: SessionContext, listener: ScanListener) {
-  const lookups = new Map<string, { status: ScanStatus | null; retryTime: number }>();
+  const lookups = new Map<string, { result: LookupResult | undefined; retryTime: number }>();
+  let lastScannedId: string | undefined;
   let currentStatus: ScanStatus | null = null;
   let statusTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
@@ -50,25 +52,31 @@ export function createScanHandler(context: SessionContext, listener: ScanListene
     const stored = await context.database
       .runTransaction(resource.read)
       .catch(context.reportFailure);
-    if (stored) return 'stored';
+    if (stored) return 'found';
     if (!context.connection.isOnline()) return 'unreachable';
     onRequest();
-    return (await refreshResource(context, resource)).outcome;
+    const { outcome } = await refreshResource(context, resource);
+    return outcome === 'refreshed' ? 'found' : outcome;
+  }
+
+  /** Another label's result waits for its next frame, because the camera may have moved on. */
+  function publishResult(systemId: string, result: LookupResult) {
+    if (isStopped || systemId !== lastScannedId) return;
+    if (result !== 'found') return setStatus(result);
+    stopScanning();
+    listener.onMatch(systemId);
   }
 
   async function runLookup(systemId: string) {
-    // A repeated lookup keeps its previous status, so that the message does not flicker.
-    const lookup = { status: lookups.get(systemId)?.status ?? null, retryTime: Infinity };
+    // A repeated lookup keeps its previous result, so that the message does not flicker.
+    const lookup = { result: lookups.get(systemId)?.result, retryTime: Infinity };
     lookups.set(systemId, lookup);
-    const outcome = await findSystem(systemId, () => setStatus((lookup.status ??= 'checking')));
-    if (isStopped) return;
-    if (outcome === 'stored' || outcome === 'refreshed') {
-      stopScanning();
-      listener.onMatch(systemId);
-    } else {
-      lookups.set(systemId, { status: outcome, retryTime: Date.now() + RETRY_DELAYS_MS[outcome] });
-      setStatus(outcome);
-    }
+    lookup.result = await findSystem(systemId, () => {
+      lookup.result ??= 'checking';
+      publishResult(systemId, lookup.result);
+    });
+    if (lookup.result !== 'found') lookup.retryTime = Date.now() + RETRY_DELAYS_MS[lookup.result];
+    publishResult(systemId, lookup.result);
   }
 
   function handlePayload(payload: string) {
@@ -79,8 +87,9 @@ export function createScanHandler(context: SessionContext, listener: ScanListene
       if (currentStatus === null || currentStatus === 'unrecognized') setStatus('unrecognized');
       return;
     }
+    lastScannedId = systemId;
     const lookup = lookups.get(systemId);
-    if (lookup?.status) setStatus(lookup.status);
+    if (lookup?.result) publishResult(systemId, lookup.result);
     if (!lookup || Date.now() >= lookup.retryTime) void runLookup(systemId);
   }
 
