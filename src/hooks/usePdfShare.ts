@@ -37,7 +37,7 @@ export function usePdfShare() {
       const path = await loadFile({ signal, onProgress: setProgress });
       if (signal.aborted) return;
       setProgress(1);
-      await shareFiles(session, [{ path, title }], 'application/pdf');
+      await shareFiles(session, [{ path, title }], 'application/pdf', signal);
     } catch (error) {
       if (!signal.aborted) showSnackbar(FAILURE_MESSAGES[await classifyFileError(session, error)]);
     }

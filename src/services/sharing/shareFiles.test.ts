@@ -1,16 +1,17 @@
 import { createJpeg, readJpegLabel } from '../../../dev/fakes/syntheticImages';
 import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
 import { StorageFullError } from '../../utils/files';
 import { shareFiles } from './shareFiles';
 
-function shareLabels({ phone, session }, labels) {
+function shareLabels({ phone, session }, labels, signal) {
   const files = labels.map(label => {
     const path = `${session.directories.persistent}/${label}`;
     phone.disk.writeFile(path, createJpeg(label));
     return { path, title: 'Pump #2' };
   });
-  return shareFiles(session, files, 'image/jpeg');
+  return shareFiles(session, files, 'image/jpeg', signal);
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -46,4 +47,29 @@ it('rejects when storage is full', async () => {
   app.phone.disk.setFreeBytes(100_000);
 
   await expect(shareLabels(app, ['a'])).rejects.toThrow(StorageFullError);
+});
+
+it('opens no share sheet when the share is cancelled during the copy', async () => {
+  const app = await startSyncedServices('offline');
+  const controller = new AbortController();
+
+  const share = shareLabels(app, ['a'], controller.signal);
+  controller.abort();
+  await share;
+
+  expect(app.phone.prompts.share.requests).toEqual([]);
+});
+
+it('defers the share sheet until the app is in the foreground', async () => {
+  const app = await startSyncedServices('offline');
+  const { disk, prompts } = app.phone;
+  app.phone.setState({ isInForeground: false });
+  const share = shareLabels(app, ['a']);
+  await waitUntil(() => disk.listFilePaths().some(path => path.endsWith('Pump #2.jpg')));
+  expect(prompts.share.requests).toHaveLength(0);
+
+  app.phone.setState({ isInForeground: true });
+  await share;
+
+  expect(prompts.share.requests).toHaveLength(1);
 });

@@ -2,6 +2,7 @@ import uuid from 'react-native-uuid';
 import type { FileSystem } from '../../device/fileSystem';
 import { HOUR_MS } from '../../utils/durations';
 import { assertFreeSpace } from '../../utils/files';
+import { waitForCondition } from '../../utils/waitForCondition';
 import type { SessionContext } from '../session/sessionContext';
 import { createFileName } from './fileName';
 
@@ -28,8 +29,9 @@ export async function shareFiles(
   { device, directories }: Pick<SessionContext, 'device' | 'directories'>,
   files: SharedFile[],
   mediaType: keyof typeof EXTENSIONS,
+  signal?: AbortSignal,
 ): Promise<void> {
-  const { fileSystem, shareSheet } = device;
+  const { fileSystem, lifecycle, shareSheet } = device;
   const rootDirectory = `${directories.cache}/shared-files`;
   await deleteExpiredCopies(fileSystem, rootDirectory);
 
@@ -43,5 +45,7 @@ export async function shareFiles(
     await fileSystem.copyFile(path, copyPath);
     copyPaths.push(copyPath);
   }
-  await shareSheet.shareFiles(copyPaths, mediaType);
+  // Android blocks a share sheet that is started in the background.
+  await waitForCondition(lifecycle.subscribe, lifecycle.isInForeground);
+  if (!signal?.aborted) await shareSheet.shareFiles(copyPaths, mediaType);
 }
