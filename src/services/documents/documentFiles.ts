@@ -29,7 +29,6 @@ export function createDocumentFiles(context: SessionContext) {
   const cacheCleanup = fileSystem.deletePath(cacheDirectory).catch(context.reportFailure);
 
   const hasFile = async (path: string) => (await fileSystem.getFileSize(path)) !== null;
-  const createTemporaryPath = () => `${cacheDirectory}/${uuid.v4()}`;
   const getPaths = (document: SystemDocument) => ({
     downloaded: `${downloadDirectory}/${getDocumentFileName(document)}`,
     cached: `${cacheDirectory}/${getDocumentFileName(document)}`,
@@ -39,13 +38,17 @@ export function createDocumentFiles(context: SessionContext) {
     if (!connection.isOnline()) throw new ConnectionError(`cannot load ${subject} while offline`);
   }
 
+  async function moveFile(sourcePath: string, path: string) {
+    // Creating a directory after the session has ended would undo the deletion at sign-out.
+    if (context.signal.aborted) throw new Error(`session ended before "${path}" was written`);
+    await replaceFile(fileSystem, sourcePath, path);
+  }
+
   async function writeFileAtomically(path: string, writeFile: (path: string) => Promise<void>) {
-    const temporaryPath = createTemporaryPath();
+    const temporaryPath = `${cacheDirectory}/${uuid.v4()}`;
     try {
       await writeFile(temporaryPath);
-      // Creating a directory after the session has ended would undo the deletion at sign-out.
-      if (context.signal.aborted) throw new Error(`session ended before "${path}" was written`);
-      await replaceFile(fileSystem, temporaryPath, path);
+      await moveFile(temporaryPath, path);
     } catch (error) {
       await fileSystem.deletePath(temporaryPath);
       throw error;
@@ -66,7 +69,6 @@ export function createDocumentFiles(context: SessionContext) {
           );
         }
       });
-      return path;
     } catch (error) {
       if (error instanceof ApiError && OUTDATED_LIST_STATUSES.includes(error.status)) {
         await refreshResource(context, getDocumentListResource(systemId));
@@ -88,7 +90,11 @@ export function createDocumentFiles(context: SessionContext) {
       await cacheCleanup;
       if (await hasFile(paths.downloaded)) return paths.downloaded;
       if (await hasFile(paths.cached)) return paths.cached;
-      return fetchFile(document, paths[location], sharedOptions);
+      await fetchFile(document, paths.cached, sharedOptions);
+      // A canceled download's file would be deleted while a viewer or a share still needs it.
+      if (location === 'cached' || options.signal.aborted) return paths.cached;
+      await moveFile(paths.cached, paths.downloaded);
+      return paths.downloaded;
     });
   }
 

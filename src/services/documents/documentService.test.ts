@@ -2,6 +2,7 @@ import { putDocument } from '../../../dev/testing/documents';
 import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { ConnectionError } from '../../networking/errors';
+import { HOUR_MS } from '../../utils/durations';
 import { getDocumentFileName } from './documentFiles';
 
 const FILE_PATH_PATTERN = /^\/documents\//;
@@ -35,6 +36,17 @@ const listDocumentFiles = phone =>
   phone.disk.listFilePaths().filter(path => /\/users\/.+\/documents\//.test(path));
 const countFileRequests = phone =>
   phone.network.requests.filter(({ path }) => FILE_PATH_PATTERN.test(path)).length;
+
+/** Runs `action` while the first request for a file is in flight. A rejection fails the request. */
+function interceptFirstTransfer(phone, action) {
+  const removeInterceptor = phone.network.addInterceptor(async (request, forward) => {
+    if (!request.url.includes('/documents/')) return forward();
+    const response = await forward();
+    removeInterceptor();
+    await action();
+    return response;
+  });
+}
 
 async function readDocument(phone, session, document, signal = new AbortController().signal) {
   const path = await session.documents.loadDocument(document, { signal, onProgress: () => {} });
@@ -136,19 +148,40 @@ it('runs three downloads at a time, and starts the next when one is cancelled', 
 it('completes a download from the transfer of a viewer that has closed', async () => {
   const { phone, session, document } = await startWithDocuments();
   const viewer = new AbortController();
-  phone.network.addInterceptor(async (request, forward) => {
-    if (request.url.includes('/documents/')) {
-      await session.documents.startDownloads([document]);
-      await waitForStatus(session, document, 'downloading');
-      viewer.abort();
-    }
-    return forward();
+  interceptFirstTransfer(phone, async () => {
+    await session.documents.startDownloads([document]);
+    viewer.abort();
   });
 
   await readDocument(phone, session, document, viewer.signal);
 
   await waitForStatus(session, document, 'available');
   expect(countFileRequests(phone)).toBe(1);
+});
+
+it('keeps the file for a share that joined a download which was then cancelled', async () => {
+  const { phone, session, document } = await startWithDocuments();
+  const { startDownloads, removeDownloads, loadDocument } = session.documents;
+  interceptFirstTransfer(phone, () => removeDownloads([document]));
+  await startDownloads([document]);
+
+  const path = await loadDocument(document, { signal: session.signal, onProgress: () => {} });
+
+  expect(path).toContain(session.directories.cache);
+  expect(listDocumentFiles(phone)).toEqual([path]);
+});
+
+it('retries a transfer whose interruption is reported after the return to the app', async () => {
+  const { phone, session, document } = await startWithDocuments();
+  interceptFirstTransfer(phone, () => {
+    phone.setState({ isInForeground: false });
+    phone.setState({ isInForeground: true });
+    throw new Error('connection lost during suspension');
+  });
+
+  await session.documents.startDownloads([document]);
+
+  await waitForStatus(session, document, 'available');
 });
 
 it('replaces a download when an event reports a change', async () => {
@@ -162,18 +195,39 @@ it('replaces a download when an event reports a change', async () => {
   expect(listDocumentFiles(phone)).toHaveLength(1);
 });
 
-it('deletes the outdated file, and completes an interrupted replacement after a restart', async () => {
+it('replaces a download in the background task once its list is an hour old', async () => {
+  const { phone, server, session } = await startWithDownload();
+  phone.setState({ isInForeground: false });
+  const newVersion = putDocument(server, 'D-0', 'version 2');
+  jest.spyOn(session.clock, 'getTime').mockReturnValue(Date.now() + 2 * HOUR_MS);
+
+  await session.documents.updateDownloads();
+
+  expect(getStatus(session, newVersion)).toBe('available');
+});
+
+async function startWithInterruptedReplacement() {
   const { phone, server, session, relaunch } = await startWithDownload();
   const removeFault = injectFault(phone, 'interruptedBody');
   const newVersion = putDocument(server, 'D-0', 'version 2');
   await session.sync.syncAfterRunning();
   await waitForStatus(session, newVersion, 'failed');
-  expect(listDocumentFiles(phone)).toEqual([]);
-
   removeFault();
-  const { session: newSession } = await relaunch();
+  return { phone, newVersion, relaunch };
+}
 
-  await waitForStatus(newSession, newVersion, 'available');
+it('deletes the outdated file although its replacement was interrupted', async () => {
+  const { phone } = await startWithInterruptedReplacement();
+
+  expect(listDocumentFiles(phone)).toEqual([]);
+});
+
+it('completes an interrupted replacement after a restart', async () => {
+  const { newVersion, relaunch } = await startWithInterruptedReplacement();
+
+  const { session } = await relaunch();
+
+  await waitForStatus(session, newVersion, 'available');
 });
 
 it('does not return a same-sized file that was replaced after listing as the listed one', async () => {

@@ -21,6 +21,7 @@ export function createDownloadQueue(context: SessionContext, files: DocumentFile
   const { database, reportFailure } = context;
   const store = createStore<Downloads>(() => new Map());
   const controllers = new Map<string, AbortController>();
+  let resumeCount = 0;
 
   /** Publishes `downloads`, aborts the transfers that it omits, and starts the next queued ones. */
   function applyDownloads(downloads: Map<string, Download>) {
@@ -58,12 +59,15 @@ export function createDownloadQueue(context: SessionContext, files: DocumentFile
     const isThisDownload = (_: Download, otherFileName: string) => otherFileName === fileName;
     const onProgress = (progress: number) => setStatus(isThisDownload, 'downloading', progress);
 
+    const initialResumeCount = resumeCount;
     let status: Download['status'] = 'available';
     try {
       await files.downloadDocument(document, { signal, onProgress });
     } catch (error) {
       if (signal.aborted) return;
       status = await classifyFileError(context, error);
+      // The OS can report an interruption after the app or the connection has returned.
+      if (status === 'failed' && resumeCount > initialResumeCount) status = 'queued';
     }
     // A cancellation that came too late to stop the transfer may have left a file.
     if (signal.aborted) return reconcileFiles().catch(reportFailure);
@@ -97,5 +101,11 @@ export function createDownloadQueue(context: SessionContext, files: DocumentFile
     );
   }
 
-  return { store, reconcileFiles, retryDownloads };
+  /** Retries the stopped downloads, and gives each running one a further attempt. */
+  function resumeDownloads() {
+    resumeCount += 1;
+    retryDownloads();
+  }
+
+  return { store, reconcileFiles, retryDownloads, resumeDownloads };
 }
