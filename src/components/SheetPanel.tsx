@@ -8,12 +8,11 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { MIN_TOUCH_SIZE, MOTION_DURATION_MS } from '../theme/scales';
+import { DOUBLE_TAP_TIMEOUT_MS, MIN_TOUCH_SIZE, MOTION_DURATION_MS } from '../theme/scales';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/useStyles';
 
 const CLOSE_DRAG_DISTANCE = 64;
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 interface SheetPanelProps {
   isVisible: boolean;

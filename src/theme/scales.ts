@@ -32,3 +32,5 @@ export const TYPOGRAPHY = {
 } as const;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+export const DOUBLE_TAP_TIMEOUT_MS = 300;

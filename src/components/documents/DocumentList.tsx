@@ -70,6 +70,7 @@ function DocumentRows({ systemId, documents }: { systemId: string; documents: Sy
           )
         }
         ListHeaderComponent={<DownloadSummaryCard documents={orderedDocuments} />}
+        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh />}
         contentContainerStyle={contentStyle}
       />

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useDownloadActions } from '../../hooks/useDocuments';
 import { useSession } from '../../hooks/useSession';
 import type { SystemDocument } from '../../networking/generated/api';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../theme/scales';
 import { Button } from '../Button';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 import { summarizeDownloads } from './downloadSummary';
@@ -21,7 +22,16 @@ export function DownloadSummaryCard({ documents }: { documents: SystemDocument[]
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { action, targets, ...text } = summarizeDownloads(documents, downloads);
 
+  // A tap turns the button into its opposite, which the second tap of a double tap would press.
+  const [isDebouncing, setIsDebouncing] = useState(false);
+  useEffect(() => {
+    if (!isDebouncing) return;
+    const timer = setTimeout(() => setIsDebouncing(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isDebouncing]);
+
   function runAction() {
+    setIsDebouncing(true);
     if (action === 'remove') setIsConfirmingRemoval(true);
     else if (action === 'cancel') removeDownloads(targets);
     else startDownloads(targets);
@@ -30,7 +40,7 @@ export function DownloadSummaryCard({ documents }: { documents: SystemDocument[]
   return (
     <>
       <TransferCard {...text}>
-        <Button {...BUTTONS[action]} isCompact onPress={runAction} />
+        <Button {...BUTTONS[action]} isCompact isDisabled={isDebouncing} onPress={runAction} />
       </TransferCard>
       <ConfirmationSheet
         isVisible={isConfirmingRemoval}

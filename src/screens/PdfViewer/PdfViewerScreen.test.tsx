@@ -29,6 +29,20 @@ it('says why a document does not open offline, and opens it after reconnecting',
   expect(await screen.findByText(PAGE_COUNTER_PATTERN)).toBeVisible();
 });
 
+it('opens a document offline as soon as its download is available', async () => {
+  const { phone } = await openDocumentList();
+  await viewManual();
+  await screen.findByText(PAGE_COUNTER_PATTERN);
+  await pressControl('Back');
+  phone.setState({ networkMode: 'offline' });
+  await viewManual();
+  await screen.findByText('Not available offline');
+
+  await pressControl('Download');
+
+  expect(await screen.findByText(PAGE_COUNTER_PATTERN)).toBeVisible();
+});
+
 it('retries a failed transfer', async () => {
   const { phone } = await openDocumentList();
   phone.network.injectFault({ path: /manual/, fault: 'interruptedBody', count: 1 });
@@ -83,14 +97,31 @@ it('says when the displayed document has been deleted', async () => {
   expect(await screen.findByText('No longer available')).toBeVisible();
 });
 
-it("opens a closed report's PDF that the stored list does not have yet", async () => {
+async function openReportWithUnlistedPdf() {
   let documents;
-  const { server } = await openReport('R-6', {
+  const app = await openReport('R-6', {
     beforeLaunch: ({ server }) => (documents = server.data.documents.splice(0)),
   });
-  server.data.documents = documents;
+  app.server.data.documents = documents;
+  return app;
+}
+
+it("opens a closed report's PDF that the stored list does not have yet", async () => {
+  await openReportWithUnlistedPdf();
 
   await pressControl(/^Report PDF/);
+
+  expect(await screen.findByText(PAGE_COUNTER_PATTERN)).toBeVisible();
+});
+
+it('offers Retry when the request for the list is lost while the phone stays online', async () => {
+  const { phone } = await openReportWithUnlistedPdf();
+  const removeFault = phone.network.injectFault({ path: /documents$/, fault: 'connectionError' });
+  await pressControl(/^Report PDF/);
+  await screen.findByText('No connection');
+  removeFault();
+
+  await pressControl('Retry');
 
   expect(await screen.findByText(PAGE_COUNTER_PATTERN)).toBeVisible();
 });

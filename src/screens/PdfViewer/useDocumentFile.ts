@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useSession } from '../../hooks/useSession';
+import { useDownload } from '../../hooks/useDocuments';
+import { useIsOnline, useSession } from '../../hooks/useSession';
 import type { SystemDocument } from '../../networking/generated/api';
 import { classifyFileError, type FileFailure } from '../../services/documents/fileFailure';
 
@@ -13,12 +14,14 @@ const LOADING: DocumentFile = { status: 'loading', progress: 0 };
 /** Loads one version of a document. The caller remounts when `attachmentRef` changes. */
 export function useDocumentFile(document: SystemDocument) {
   const session = useSession();
+  const isOnline = useIsOnline();
+  const isDownloaded = useDownload(document)?.status === 'available';
   const [file, setFile] = useState(LOADING);
-  const [attemptCount, setAttemptCount] = useState(0);
+  const [attempt, setAttempt] = useState({ isDownloaded });
 
   function reloadFile() {
     setFile(LOADING);
-    setAttemptCount(count => count + 1);
+    setAttempt({ isDownloaded });
   }
 
   const loadFile = useEffectEvent(async (signal: AbortSignal): Promise<DocumentFile> => {
@@ -36,12 +39,12 @@ export function useDocumentFile(document: SystemDocument) {
       if (!controller.signal.aborted) setFile(result);
     });
     return () => controller.abort();
-  }, [attemptCount]);
+  }, [attempt]);
 
-  const isWaitingForConnection = file.status === 'offline';
-  useEffect(() => {
-    if (isWaitingForConnection) return session.connection.store.subscribe(reloadFile);
-  }, [isWaitingForConnection, session]);
+  const hasFailed = file.status !== 'loading' && file.status !== 'loaded';
+  const hasReconnected = file.status === 'offline' && isOnline;
+  const hasNewDownload = isDownloaded && !attempt.isDownloaded;
+  if (hasReconnected || (hasFailed && hasNewDownload)) reloadFile();
 
   return { file, reloadFile };
 }
