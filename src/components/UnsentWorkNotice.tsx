@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDraftPhotos } from '../hooks/useDraftPhotos';
 import { useUnsentWork } from '../hooks/useReports';
 import { useIsOnline } from '../hooks/useSession';
 import type { UnsentWork } from '../services/outbox/unsentWork';
@@ -7,14 +8,23 @@ import { SPACING } from '../theme/scales';
 import { useTheme } from '../theme/ThemeProvider';
 import { formatCount } from '../utils/numberFormat';
 import { Icon } from './Icon';
+import { describeDrafts } from './photos/photoText';
 import { UnsentWorkSheet } from './reports/UnsentWorkSheet';
 import { ThemedText } from './ThemedText';
 import { TouchTarget } from './TouchTarget';
 
-function getNotice({ photoCount, changeCount, failedCount }: UnsentWork, isOnline: boolean) {
+function getNotice(
+  { photoCount, changeCount, failedCount }: UnsentWork,
+  draftCount: number,
+  isOnline: boolean,
+) {
   if (failedCount > 0) {
     const message = `${formatCount(failedCount, 'item')} could not be sent`;
     return { icon: 'circle-exclamation', tone: 'alarm', message } as const;
+  }
+  if (photoCount + changeCount === 0) {
+    if (draftCount === 0) return null;
+    return { icon: 'paperclip', tone: 'primary', message: describeDrafts(draftCount) } as const;
   }
   const countText =
     changeCount === 0
@@ -28,9 +38,10 @@ function getNotice({ photoCount, changeCount, failedCount }: UnsentWork, isOnlin
 export function UnsentWorkNotice() {
   const { colors } = useTheme();
   const unsentWork = useUnsentWork();
+  const draftCount = useDraftPhotos()?.length ?? 0;
   const isOnline = useIsOnline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const notice = unsentWork?.entries.length ? getNotice(unsentWork, isOnline) : null;
+  const notice = unsentWork && getNotice(unsentWork, draftCount, isOnline);
   return (
     <>
       {notice && (

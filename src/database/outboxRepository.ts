@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import uuid from 'react-native-uuid';
 import type { Transaction } from './database';
 import { outbox } from './schema';
@@ -29,6 +29,17 @@ export async function updateEntry(
   changes: Partial<OutboxEntry>,
 ): Promise<void> {
   await transaction.update(outbox).set(changes).where(eq(outbox.id, entryId));
+}
+
+/** Makes the subject's failed entries pending again, with all of their retries. */
+export async function resetFailedEntries(
+  transaction: Transaction,
+  subjectId: string,
+): Promise<void> {
+  await transaction
+    .update(outbox)
+    .set({ failureCode: null, retryCount: 0 })
+    .where(and(eq(outbox.subjectId, subjectId), isNotNull(outbox.failureCode)));
 }
 
 export async function deleteEntries(

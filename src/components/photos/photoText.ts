@@ -8,3 +8,7 @@ export function describeCapacity(capacity: number): string {
     ? `Room for ${formatCount(capacity, 'more photo')}`
     : 'No room for more photos';
 }
+
+export function describeDrafts(draftCount: number): string {
+  return `${formatCount(draftCount, 'photo')} not attached`;
+}

@@ -4,18 +4,18 @@ import { replaceFile } from '../../utils/files';
 import { downloadThumbnails, getPhotoPaths } from '../photos/photoFiles';
 import { refreshReports } from '../resources/reportResource';
 import type { SessionContext } from '../session/sessionContext';
+import { deleteReplacedEntries } from './enqueue';
 import { RETRIES_EXHAUSTED } from './ordering';
 import { sendEntry, type ResultWriter } from './sendEntry';
 
 /** One delay for each retry. */
 const RETRY_DELAYS_MS = [2000, 6000, 18_000];
 
-function saveChanges(
-  { database }: SessionContext,
-  entry: OutboxEntry,
-  changes: Partial<OutboxEntry>,
-) {
-  return database.runTransaction(transaction => updateEntry(transaction, entry.id, changes));
+function failEntry({ database }: SessionContext, entry: OutboxEntry, failureCode: string) {
+  return database.runTransaction(async transaction => {
+    await updateEntry(transaction, entry.id, { failureCode });
+    await deleteReplacedEntries(transaction, entry.subjectId);
+  });
 }
 
 async function completeEntry(
@@ -38,7 +38,9 @@ async function completeEntry(
 async function rejectEntry(context: SessionContext, entry: OutboxEntry, failureCode: string) {
   // The user needs the server's copy to understand the rejection, and to resolve a conflict.
   if (entry.operation.type !== 'acknowledgeAlarm') await refreshReports(context, [entry.subjectId]);
-  await saveChanges(context, entry, { failureCode });
+  if (failureCode === 'role_forbidden')
+    context.userStore.setState(await context.api.getCurrentUser());
+  await failEntry(context, entry, failureCode);
 }
 
 /** A failure consumes a retry only when the server is reachable. Resolves with the retry's delay. */
@@ -48,12 +50,14 @@ async function recordTransientFailure(
 ): Promise<number> {
   if (!(await context.connection.probeServer())) return 0;
   const retryDelayMs = RETRY_DELAYS_MS[entry.retryCount];
-  const changes =
-    retryDelayMs === undefined
-      ? { failureCode: RETRIES_EXHAUSTED }
-      : { retryCount: entry.retryCount + 1 };
-  await saveChanges(context, entry, changes);
-  return retryDelayMs ?? 0;
+  if (retryDelayMs === undefined) {
+    await failEntry(context, entry, RETRIES_EXHAUSTED);
+    return 0;
+  }
+  await context.database.runTransaction(transaction =>
+    updateEntry(transaction, entry.id, { retryCount: entry.retryCount + 1 }),
+  );
+  return retryDelayMs;
 }
 
 /** Sends `entry` once and records the outcome. Resolves with how long its subject must then wait. */

@@ -4,12 +4,13 @@ import {
   deleteEntries,
   insertEntry,
   listEntries,
+  resetFailedEntries,
   updateEntry,
   type NewOutboxEntry,
   type OutboxEntry,
 } from '../../database/outboxRepository';
 import { deleteReport } from '../../database/reportRepository';
-import { hasFailed, haveSameTarget } from './ordering';
+import { hasFailed, haveSameTarget, isRejected } from './ordering';
 
 /** A merged findings edit is still based on the text that the first edit replaced. */
 function mergeOperations(previous: Operation, next: Operation): Operation {
@@ -24,15 +25,28 @@ async function enqueueDeletion(
   entries: OutboxEntry[],
 ) {
   const creation = entries.find(({ operation }) => operation.type === 'createReport');
-  if (creation && !creation.isAttempted) {
+  if (creation && (!creation.isAttempted || isRejected(creation))) {
     await deleteEntries(transaction, entries);
     return deleteReport(transaction, entry.subjectId);
   }
-  await deleteEntries(
-    transaction,
-    creation && hasFailed(creation) ? entries : entries.filter(hasFailed),
-  );
+  // The server deletes only an empty report, so it needs every write that emptied this one.
+  await resetFailedEntries(transaction, entry.subjectId);
   return insertEntry(transaction, entry);
+}
+
+/** A newer write replaces a failed one. Findings edits build on each other, so theirs must stay. */
+export async function deleteReplacedEntries(transaction: Transaction, subjectId: string) {
+  const entries = await listEntries(transaction, subjectId);
+  const replacedEntries = entries.filter(hasFailed).flatMap(entry => {
+    const { operation, sequence } = entry;
+    const newerEntry = entries.find(
+      other => other.sequence > sequence && haveSameTarget(other.operation, operation),
+    );
+    if (!newerEntry || operation.type === 'editFindings') return [];
+    // A photo that the server rejected needs no removal.
+    return operation.type === 'addPhoto' && isRejected(entry) ? [entry, newerEntry] : [entry];
+  });
+  await deleteEntries(transaction, replacedEntries);
 }
 
 /** Adds `entry` to the outbox, coalescing it with an earlier write that was not attempted yet. */
@@ -41,14 +55,11 @@ export async function enqueueEntry(transaction: Transaction, entry: NewOutboxEnt
   const entries = await listEntries(transaction, entry.subjectId);
   if (operation.type === 'deleteReport') return enqueueDeletion(transaction, entry, entries);
 
-  const targetEntries = entries.filter(other => haveSameTarget(other.operation, operation));
-  const previous = targetEntries.at(-1);
-  // A new value replaces a failed one. Findings edits build on each other, so theirs must stay.
-  if (targetEntries.some(hasFailed) && operation.type !== 'editFindings') {
-    await deleteEntries(transaction, targetEntries);
-    return insertEntry(transaction, entry);
+  const previous = entries.findLast(other => haveSameTarget(other.operation, operation));
+  if (!previous || previous.isAttempted) {
+    await insertEntry(transaction, entry);
+    return deleteReplacedEntries(transaction, entry.subjectId);
   }
-  if (!previous || previous.isAttempted) return insertEntry(transaction, entry);
   if (previous.operation.type === 'addPhoto') return deleteEntries(transaction, [previous]);
   return updateEntry(transaction, previous.id, {
     operation: mergeOperations(previous.operation, operation),

@@ -8,6 +8,10 @@ export function hasFailed(entry: OutboxEntry): boolean {
   return entry.failureCode !== null;
 }
 
+export function isRejected(entry: OutboxEntry): boolean {
+  return hasFailed(entry) && entry.failureCode !== RETRIES_EXHAUSTED;
+}
+
 function getTarget(operation: Operation): string {
   switch (operation.type) {
     case 'setChecklistItem':
@@ -28,7 +32,7 @@ export function haveSameTarget(first: Operation, second: Operation): boolean {
 }
 
 /** The server accepts no write after one of these, so it is always sent last. */
-export function isFinalOperation({ type }: Operation): boolean {
+function isFinalOperation({ type }: Operation): boolean {
   return type === 'submitReport' || type === 'deleteReport';
 }
 

@@ -1,11 +1,11 @@
 import type { Transaction } from '../../database/database';
-import { deleteEntries, listEntries, updateEntry } from '../../database/outboxRepository';
+import { deleteEntries, listEntries, resetFailedEntries } from '../../database/outboxRepository';
 import { deleteReport } from '../../database/reportRepository';
 import type { Alarm } from '../../networking/generated/api';
 import { deleteUnreferencedPhotoFiles } from '../photos/photoFiles';
 import type { SessionContext } from '../session/sessionContext';
 import { enqueueEntry } from './enqueue';
-import { hasFailed, isBlocked } from './ordering';
+import { isBlocked } from './ordering';
 import { createSender } from './sender';
 
 export type Outbox = ReturnType<typeof createOutbox>;
@@ -41,12 +41,7 @@ export function createOutbox(context: SessionContext) {
   }
 
   function retryFailedEntries(subjectId: string): Promise<void> {
-    return changeEntries(async transaction => {
-      const entries = await listEntries(transaction, subjectId);
-      for (const entry of entries.filter(hasFailed)) {
-        await updateEntry(transaction, entry.id, { failureCode: null, retryCount: 0 });
-      }
-    });
+    return changeEntries(transaction => resetFailedEntries(transaction, subjectId));
   }
 
   /** Deletes the subject's failed entries and the entries that they block. */
@@ -59,13 +54,15 @@ export function createOutbox(context: SessionContext) {
         await deleteReport(transaction, subjectId);
       }
     });
+    // The entries may have been all that kept a removed report on the phone.
+    void queries.requestRefresh(['reports']);
     await deleteUnreferencedPhotoFiles(context);
   }
 
-  const { progressStore, pauseSubject, sendNow } = sender;
+  const { progressStore, debounceSubject, sendNow } = sender;
   return {
     progressStore,
-    pauseSubject,
+    debounceSubject,
     sendNow,
     changeEntries,
     acknowledgeAlarm,

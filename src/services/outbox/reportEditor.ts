@@ -11,10 +11,7 @@ import { enqueueEntry } from './enqueue';
 import { buildNewReport, type NewReportOptions } from './newReport';
 import type { Outbox } from './outbox';
 
-/** Findings are stored on every keystroke, and sent once typing has paused for this long. */
-const TYPING_DEBOUNCE_MS = 1000;
-
-export interface NewPhoto {
+interface NewPhoto {
   /** A JPEG within the size limit. The file is moved. */
   path: string;
   caption: string | null;
@@ -56,7 +53,7 @@ export function createReportEditor(context: SessionContext, outbox: Outbox) {
     findings: string,
     previousFindings: string,
   ): Promise<void> {
-    outbox.pauseSubject(reportId, TYPING_DEBOUNCE_MS);
+    outbox.debounceSubject(reportId);
     return saveOperation(reportId, { type: 'editFindings', findings, previousFindings });
   }
 

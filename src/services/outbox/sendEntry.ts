@@ -12,8 +12,13 @@ import type { SessionContext } from '../session/sessionContext';
 /** Applies the server's answer to the stored data, in the transaction that deletes the entry. */
 export type ResultWriter = (transaction: Transaction, claimRow: WriteGuard) => Promise<void>;
 
+/** A refresh can store a later version of the report while a write's response is in transit. */
 function createReportWriter(report: Report): ResultWriter {
-  return (transaction, claimRow) => storeReports(transaction, claimRow, [report]);
+  return async (transaction, claimRow) => {
+    const storedReport = await readReport(transaction, report.id);
+    if (storedReport && Date.parse(storedReport.updatedAt) > Date.parse(report.updatedAt)) return;
+    await storeReports(transaction, claimRow, [report]);
+  };
 }
 
 function createPhotoWriter(
@@ -41,10 +46,14 @@ export async function sendEntry(
 ): Promise<ResultWriter> {
   const api = context.api.createWriter(entryId);
   switch (operation.type) {
-    case 'createReport':
-      return createReportWriter(await api.createReport(operation.report));
+    case 'createReport': {
+      const report = await api.createReport(operation.report);
+      return (transaction, claimRow) => storeReports(transaction, claimRow, [report]);
+    }
     case 'editFindings': {
       const { findings, previousFindings } = operation;
+      // An edit that was undone would only conflict with another user's.
+      if (findings === previousFindings) return () => Promise.resolve();
       return createReportWriter(await api.updateReport(subjectId, { findings, previousFindings }));
     }
     case 'setChecklistItem':

@@ -4,8 +4,9 @@ import { listEntries, updateEntry, type OutboxEntry } from '../../database/outbo
 import type { SessionContext } from '../session/sessionContext';
 import { attemptEntry } from './attempt';
 import { selectSendableEntries } from './ordering';
+import { createSubjectPauses } from './subjectPauses';
 
-export interface UploadProgress {
+interface UploadProgress {
   /** Null while no photo is being uploaded. */
   photoId: string | null;
   fraction: number;
@@ -13,34 +14,39 @@ export interface UploadProgress {
 
 const NO_UPLOAD: UploadProgress = { photoId: null, fraction: 0 };
 
+/** Findings are stored on every keystroke, and sent once typing has paused for this long. */
+const TYPING_DEBOUNCE_MS = 1000;
+
 /** Sends the outbox's entries, one at a time, while the server is reachable. */
 export function createSender(context: SessionContext, publishChange: () => Promise<unknown>) {
   const { connection, database, signal } = context;
+  const { lifecycle } = context.device;
   const progressStore = createStore(() => NO_UPLOAD);
-  const pauseTimersBySubject = new Map<string, ReturnType<typeof setTimeout>>();
+  // Separate, so that a keystroke does not shorten a retry's backoff.
+  const typingPauses = createSubjectPauses(signal, () => void sendDueEntries());
+  const retryPauses = createSubjectPauses(signal, () => void sendDueEntries());
   const mutex = new Mutex();
-  signal.addEventListener('abort', clearPauses);
 
-  function clearPauses() {
-    for (const timer of pauseTimersBySubject.values()) clearTimeout(timer);
-    pauseTimersBySubject.clear();
+  // Timers do not run in the background.
+  const unsubscribeFromLifecycle = lifecycle.subscribe(isInForeground => {
+    if (isInForeground) return;
+    typingPauses.clearPauses();
+    void sendDueEntries();
+  });
+  signal.addEventListener('abort', unsubscribeFromLifecycle);
+
+  function debounceSubject(subjectId: string) {
+    if (lifecycle.isInForeground()) typingPauses.pauseSubject(subjectId, TYPING_DEBOUNCE_MS);
   }
 
-  function pauseSubject(subjectId: string, durationMs: number) {
-    if (signal.aborted) return;
-    clearTimeout(pauseTimersBySubject.get(subjectId));
-    const timer = setTimeout(() => {
-      pauseTimersBySubject.delete(subjectId);
-      void sendDueEntries();
-    }, durationMs);
-    pauseTimersBySubject.set(subjectId, timer);
+  function isDue({ subjectId }: OutboxEntry): boolean {
+    return !typingPauses.isPaused(subjectId) && !retryPauses.isPaused(subjectId);
   }
 
   /** Marks the entry in the transaction that selects it, so that no edit is coalesced into it. */
   function claimNextEntry(): Promise<OutboxEntry | undefined> {
     return database.runTransaction(async transaction => {
-      const entries = selectSendableEntries(await listEntries(transaction));
-      const entry = entries.find(({ subjectId }) => !pauseTimersBySubject.has(subjectId));
+      const entry = selectSendableEntries(await listEntries(transaction)).find(isDue);
       if (entry) await updateEntry(transaction, entry.id, { isAttempted: true });
       return entry;
     });
@@ -53,7 +59,7 @@ export function createSender(context: SessionContext, publishChange: () => Promi
       const retryDelayMs = await attemptEntry(context, entry, (photoId, fraction) =>
         progressStore.setState({ photoId, fraction }),
       );
-      if (retryDelayMs > 0) pauseSubject(entry.subjectId, retryDelayMs);
+      if (retryDelayMs > 0) retryPauses.pauseSubject(entry.subjectId, retryDelayMs);
       await publishChange();
       progressStore.setState(NO_UPLOAD);
     }
@@ -66,9 +72,10 @@ export function createSender(context: SessionContext, publishChange: () => Promi
 
   /** Like `sendDueEntries`, but first ends every pause. */
   function sendNow(): Promise<void> {
-    clearPauses();
+    typingPauses.clearPauses();
+    retryPauses.clearPauses();
     return sendDueEntries();
   }
 
-  return { progressStore, pauseSubject, sendDueEntries, sendNow };
+  return { progressStore, debounceSubject, sendDueEntries, sendNow };
 }

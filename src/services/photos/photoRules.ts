@@ -1,7 +1,12 @@
 import type { User } from '../../networking/generated/api';
 import { RETRIES_EXHAUSTED } from '../outbox/ordering';
 import type { LocalPhoto, LocalReport } from '../outbox/overlay';
-import { canEditReport, MAX_CAPTION_LENGTH, MAX_PHOTO_COUNT } from '../outbox/reportRules';
+import {
+  canEditReport,
+  MAX_CAPTION_LENGTH,
+  MAX_PHOTO_COUNT,
+  removeInvalidCharacters,
+} from '../outbox/reportRules';
 
 export const MAX_BURST_COUNT = 10;
 
@@ -26,8 +31,5 @@ export function countRetryableUploads({ unsentEntries }: LocalReport): number {
 
 /** One line of at most `MAX_CAPTION_LENGTH` UTF-16 units, without half of a surrogate pair. */
 export function limitCaption(text: string): string {
-  return text
-    .replace(/\p{Cc}+/gu, ' ')
-    .slice(0, MAX_CAPTION_LENGTH)
-    .replace(/[\uD800-\uDBFF]$/, '');
+  return removeInvalidCharacters(text.replace(/\p{Cc}+/gu, ' ').slice(0, MAX_CAPTION_LENGTH));
 }

@@ -55,3 +55,16 @@ it.each([
 
   expect(draft.store.getState()).toEqual({ text, status });
 });
+
+it.each([
+  ['a\0b', 'ab'],
+  ['a\uD83Db', 'ab'],
+  ['a\uDCA7b', 'ab'],
+  ['a💧\nb', 'a💧\nb'],
+])('saves %j as %j, which the server accepts', async (input, expectedText) => {
+  const saveFindings = jest.fn();
+
+  await createFindingsDraft(saveFindings).editText(input, '');
+
+  expect(saveFindings).toHaveBeenCalledWith(expectedText, '');
+});

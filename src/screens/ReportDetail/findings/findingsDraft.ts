@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { MAX_FINDINGS_LENGTH } from '../../../services/outbox/reportRules';
+import { MAX_FINDINGS_LENGTH, removeInvalidCharacters } from '../../../services/outbox/reportRules';
 import { createCoalescedTask } from '../../../utils/coalescedTask';
 
 export interface DraftState {
@@ -37,7 +37,8 @@ export function createFindingsDraft(
     }
   });
 
-  function editText(text: string, storedFindings: string): Promise<void> {
+  function editText(input: string, storedFindings: string): Promise<void> {
+    const text = removeInvalidCharacters(input);
     const state = store.getState();
     if (state.text === null) previousFindings = storedFindings;
     // An error stays until a save succeeds, so that it does not flicker with each keystroke.
