@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCurrentUser } from '../../hooks/useSession';
 import type { LocalReport } from '../../services/outbox/overlay';
-import { MAX_PHOTO_COUNT } from '../../services/outbox/reportRules';
+import { getPhotoCapacity } from '../../services/photos/photoRules';
 import { Button } from '../Button';
 import { MenuSheet } from '../MenuSheet';
 import { useSnackbar } from '../Snackbar';
@@ -16,7 +17,7 @@ export function AddPhotoButton({ report }: { report: LocalReport }) {
   const openSource = (source: 'camera' | 'library') =>
     navigation.navigate('AddPhotos', { reportId: report.id, source });
   const { requestConsent, consentSheet } = useLibraryConsent(() => openSource('library'));
-  const capacity = MAX_PHOTO_COUNT - report.photos.length;
+  const capacity = getPhotoCapacity(report, useCurrentUser());
 
   function openMenu() {
     if (capacity > 0) setIsMenuVisible(true);

@@ -12,7 +12,7 @@ import { IconTile } from '../IconTile';
 import { Notice } from '../Notice';
 import { ThemedText } from '../ThemedText';
 import { PendingUploadBadge } from './PendingUploadBadge';
-import { PHOTO_LIMIT_MESSAGE } from './photoText';
+import { describeDrafts, PHOTO_LIMIT_MESSAGE } from './photoText';
 import { PhotoTile } from './PhotoTile';
 import { useUploadRetry } from './useUploadRetry';
 
@@ -64,7 +64,7 @@ export function PhotoSection({ report }: { report: LocalReport }) {
           <Notice
             icon="paperclip"
             tone="primary"
-            message={`${formatCount(draftCount, 'photo')} not attached`}
+            message={describeDrafts(draftCount)}
             action={{ label: 'Review', onPress: openDrafts }}
           />
         )}

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useUnsentSubjects } from '../../hooks/useReports';
+import { useDraftPhotos } from '../../hooks/useDraftPhotos';
+import { useReport, useUnsentSubjects } from '../../hooks/useReports';
 import { SAVE_FAILURE_MESSAGE } from '../../hooks/useSaveFailureSnackbar';
 import { useSession } from '../../hooks/useSession';
 import { useSystem } from '../../hooks/useSystems';
@@ -11,9 +12,12 @@ import { BottomSheet, useCloseSheet, type BottomSheetProps } from '../BottomShee
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
+import { describeDrafts } from '../photos/photoText';
 import { ButtonRow } from './ButtonRow';
 import { REPORT_TYPE_APPEARANCE } from './reportAppearance';
 import { describeEntries, explainFailures, listFailureCodes } from './unsentWorkText';
+
+const CHEVRON = <Icon name="chevron-right" size={12} color="onSurfaceVariant" />;
 
 const joinLines = (...lines: (string | undefined)[]) => lines.filter(Boolean).join('\n');
 
@@ -30,15 +34,23 @@ export function UnsentWorkSheet(sheetProps: Pick<BottomSheetProps, 'isVisible' |
 
 function UnsentSubjects() {
   const subjects = useUnsentSubjects();
-  if (!subjects) return null;
+  const drafts = useDraftPhotos();
+  if (!subjects || !drafts) return null;
   const { reports, acknowledgements } = subjects;
-  if (reports.length + acknowledgements.length === 0) {
+  if (reports.length + acknowledgements.length + drafts.length === 0) {
     return <Notice icon="circle-check" tone="ok" message="Nothing is waiting to be sent" />;
   }
   return (
     <View>
       {reports.map(subject => (
         <UnsentReportRow key={subject.report.id} {...subject} />
+      ))}
+      {[...new Set(drafts.map(draft => draft.reportId))].map(reportId => (
+        <DraftPhotosRow
+          key={reportId}
+          reportId={reportId}
+          photoCount={drafts.filter(draft => draft.reportId === reportId).length}
+        />
       ))}
       {acknowledgements.map(subject => (
         <UnsentAcknowledgementRow key={subject.entry.id} {...subject} />
@@ -59,8 +71,25 @@ function UnsentReportRow({ report, entries }: UnsentReport) {
       tone={reason ? 'alarm' : 'primary'}
       title={report.title}
       subtitle={joinLines(report.systemName, `Not sent: ${describeEntries(entries)}`, reason)}
-      trailing={!isDiscarded && <Icon name="chevron-right" size={12} color="onSurfaceVariant" />}
+      trailing={!isDiscarded && CHEVRON}
       onPress={isDiscarded ? undefined : () => closeSheet(openReport)}
+    />
+  );
+}
+
+/** The only route to the drafts of a report that has been removed. */
+function DraftPhotosRow({ reportId, photoCount }: { reportId: string; photoCount: number }) {
+  const navigation = useNavigation();
+  const closeSheet = useCloseSheet();
+  const report = useReport(reportId, { isRefreshEnabled: false }).data;
+  const openDrafts = () => navigation.navigate('AddPhotos', { reportId, source: 'drafts' });
+  return (
+    <ListRow
+      icon="paperclip"
+      title={report?.title ?? 'Removed report'}
+      subtitle={joinLines(report?.systemName, describeDrafts(photoCount))}
+      trailing={CHEVRON}
+      onPress={() => closeSheet(openDrafts)}
     />
   );
 }

@@ -82,6 +82,19 @@ it('shares the photos of a report that was submitted elsewhere meanwhile', async
   await waitFor(() => expect(phone.prompts.share.requests[0].files).toHaveLength(2));
 });
 
+it('offers the photos of a removed report as unsent work', async () => {
+  const { server, relaunch } = await openCamera();
+  await takePhotos(1);
+  server.data.reports = server.data.reports.filter(report => report.id !== 'R-1');
+  const { session } = await relaunch();
+  await session.sync.syncAfterRunning();
+
+  await pressControl('1 photo not attached');
+  await pressControl(/^Removed report/);
+
+  expect(await screen.findByRole('button', { name: 'Share 1 photo' })).toBeOnTheScreen();
+});
+
 describe('leaving', () => {
   it('deletes the photos after the confirmation', async () => {
     const { phone } = await openCamera();

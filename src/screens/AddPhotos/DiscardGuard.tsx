@@ -19,7 +19,7 @@ interface DiscardGuardProps {
 
 /** Asks before the screen closes with drafts. During an activity, going back stops that instead. */
 export function DiscardGuard({ flow, onBack }: DiscardGuardProps) {
-  const { editor, drafts, activity, report } = flow;
+  const { editor, drafts, activity } = flow;
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -46,19 +46,17 @@ export function DiscardGuard({ flow, onBack }: DiscardGuardProps) {
       <ThemedText color="onSurfaceVariant">
         Photos become part of the report only when you attach them.
       </ThemedText>
-      <DiscardButtons onDiscard={discardDrafts} onKeep={report && leaveScreen} />
+      <DiscardButtons onDiscard={discardDrafts} onKeep={leaveScreen} />
     </BottomSheet>
   );
 }
 
-function DiscardButtons({ onDiscard, onKeep }: { onDiscard: () => void; onKeep?: () => void }) {
+function DiscardButtons({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }) {
   const closeSheet = useCloseSheet();
   return (
     <View style={styles.buttons}>
       <Button label="Discard" variant="destructive" onPress={() => closeSheet(onDiscard)} />
-      {onKeep && (
-        <Button label="Keep for later" variant="tonal" onPress={() => closeSheet(onKeep)} />
-      )}
+      <Button label="Keep for later" variant="tonal" onPress={() => closeSheet(onKeep)} />
       <Button label="Cancel" variant="neutral" onPress={closeSheet} />
     </View>
   );

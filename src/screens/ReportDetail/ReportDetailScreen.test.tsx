@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
+import { unlistSystem } from '../../../dev/testing/archivedSystem';
 import { openReport, pressControl, typeFindings } from '../../../dev/testing/reportScreens';
-import { readOutbox } from '../../../dev/testing/storedData';
+import { readOutbox, readStoredReport } from '../../../dev/testing/storedData';
 
 it.each([
   ['a viewer', 'R-3', DEMO_LOGINS.viewer],
@@ -22,6 +23,39 @@ it('sends a ticked checklist item', async () => {
 
   await screen.findByText('Checklist · 1 of 3');
   await waitFor(() => expect(serverReport.checklist[1].done).toBe(true));
+});
+
+it('stays readable when its system is archived', async () => {
+  const { phone, session } = await openReport('R-1');
+  await waitFor(() => expect(session.queries.client.isFetching()).toBe(0));
+  unlistSystem(phone, 'S-100');
+
+  await session.sync.syncAfterRunning();
+
+  await waitFor(async () => expect(await readStoredReport(session, 'R-1')).toBeDefined());
+  expect(await screen.findByLabelText('Findings')).toBeVisible();
+});
+
+it('removes the editing controls once the server refuses the role', async () => {
+  const { server, serverReport } = await openReport('R-1');
+  server.data.users.find(user => user.id === 'U-1').role = 'viewer';
+
+  await pressControl(serverReport.checklist[0].label, 'checkbox');
+
+  await screen.findByText(/^Your account can no longer make changes/);
+  expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+});
+
+it('is no longer available once the unsent work of a removed report is discarded', async () => {
+  const { server, session } = await openReport('R-1');
+  await waitFor(() => expect(session.queries.client.isFetching()).toBe(0));
+  server.data.reports = server.data.reports.filter(report => report.id !== 'R-1');
+  typeFindings('Replaced the valve');
+
+  await pressControl('Discard');
+  await pressControl('Discard changes');
+
+  expect(await screen.findByText('No longer available')).toBeVisible();
 });
 
 describe('Submit', () => {

@@ -4,7 +4,7 @@ import type { FileSystem } from '../../device/fileSystem';
 import type { PhotoIdentity } from '../../networking/api';
 import { ApiError, ConnectionError } from '../../networking/errors';
 import type { PhotoSize } from '../../networking/generated/api';
-import { assertFreeSpace } from '../../utils/files';
+import { assertFreeSpace, StorageFullError } from '../../utils/files';
 import type { SessionContext } from '../session/sessionContext';
 import type { UserDirectories } from '../session/userDirectories';
 import { listDraftPhotos } from './draftRecords';
@@ -72,7 +72,7 @@ export async function loadPhotoFile(
   }
 }
 
-/** Skips the thumbnails that are already stored, and the photos that were removed meanwhile. */
+/** Skips a thumbnail that is already stored, that the server cannot serve, or that does not fit. */
 export async function downloadThumbnails(
   context: SessionContext,
   photos: PhotoIdentity[],
@@ -82,7 +82,7 @@ export async function downloadThumbnails(
     const destinationPath = getPhotoPaths(context.directories, photo).thumbnail;
     if ((await fileSystem.getFileSize(destinationPath)) !== null) continue;
     await downloadPhotoFile(context, photo, 'thumbnail').catch((error: unknown) => {
-      if (!(error instanceof ApiError && error.status === 404)) throw error;
+      if (!(error instanceof ApiError || error instanceof StorageFullError)) throw error;
     });
   }
 }

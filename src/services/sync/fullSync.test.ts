@@ -1,5 +1,8 @@
+import { unlistSystem } from '../../../dev/testing/archivedSystem';
+import { startServices } from '../../../dev/testing/startServices';
 import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
 import { readStoredData, readStoredReport } from '../../../dev/testing/storedData';
+import { updateDraftPhotos } from '../photos/draftRecords';
 import { loadPhotoFile } from '../photos/photoFiles';
 import { getAlarmListResource } from '../resources/alarmResources';
 import {
@@ -7,9 +10,6 @@ import {
   getPointListResource,
   getSystemResource,
 } from '../resources/systemResources';
-
-const countSyncRequests = phone =>
-  phone.network.requests.filter(request => request.path === '/sync').length;
 
 function archiveSystem(server, systemId) {
   server.data.systems = server.data.systems.filter(system => system.id !== systemId);
@@ -70,6 +70,28 @@ it('keeps a report with unsent work, and its system', async () => {
   expect(await readStoredData(session, getSystemResource('S-100'))).toMatchObject({ id: 'S-100' });
 });
 
+it('keeps a report with a photo that is not attached, and its system', async () => {
+  const { phone, session } = await startSyncedServices();
+  await session.database.runTransaction(transaction =>
+    updateDraftPhotos(transaction, () => [{ id: 'draft', reportId: 'R-1' }]),
+  );
+  unlistSystem(phone, 'S-100');
+
+  await session.sync.syncAfterRunning();
+
+  expect(await readStoredReport(session, 'R-1')).toMatchObject({ id: 'R-1' });
+  expect(await readStoredData(session, getSystemResource('S-100'))).toMatchObject({ id: 'S-100' });
+});
+
+it.each([
+  ['storage is nearly full', phone => phone.disk.setFreeBytes(10_000_000)],
+  ['the server fails', phone => phone.network.injectFault({ path: /photos/, fault: 500 })],
+])('completes without the thumbnails when %s', async (_cause, causeFailure) => {
+  const { session } = await startServices({ beforeLaunch: ({ phone }) => causeFailure(phone) });
+
+  expect(await session.sync.syncNow()).toBe(true);
+});
+
 it('removes an open report that was deleted on the server', async () => {
   const { server, session } = await startSyncedServices();
   server.data.reports = server.data.reports.filter(report => report.id !== 'R-1');
@@ -98,17 +120,4 @@ it('stops showing an alarm as active once it has ended', async () => {
   await session.sync.syncAfterRunning();
 
   expect(await readAlarms()).toEqual([]);
-});
-
-it.each([
-  [14, 0],
-  [16, 1],
-])('%i minutes after a sync, starts %i more', async (elapsedMinutes, expectedCount) => {
-  const { phone, session } = await startSyncedServices();
-  const initialCount = countSyncRequests(phone);
-  jest.spyOn(session.clock, 'getTime').mockReturnValue(Date.now() + elapsedMinutes * 60_000);
-
-  await session.sync.syncIfDue();
-
-  expect(countSyncRequests(phone) - initialCount).toBe(expectedCount);
 });

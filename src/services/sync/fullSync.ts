@@ -4,6 +4,7 @@ import { lastSyncTimeSetting } from '../../database/settingsRepository';
 import { deleteUnlistedSystems } from '../../database/systemRemoval';
 import type { PhotoIdentity } from '../../networking/api';
 import type { SyncItem } from '../../networking/generated/api';
+import { listDraftPhotos } from '../photos/draftRecords';
 import { deleteUnreferencedPhotoFiles, downloadThumbnails } from '../photos/photoFiles';
 import { deleteEndedAlarms, storeAlarms } from '../resources/alarmResources';
 import { refreshReports, storeReports } from '../resources/reportResource';
@@ -72,15 +73,17 @@ export async function runFullSync(context: SessionContext): Promise<void> {
   await systemListResource.refresh(context);
   const storedOpenReportIds = await database.runTransaction(async transaction => {
     const systemList = await systemListResource.read(transaction);
-    if (systemList)
-      await deleteUnlistedSystems(
-        transaction,
-        systemList.data.map(system => system.id),
-      );
+    if (systemList) {
+      const systemIds = systemList.data.map(system => system.id);
+      const reportIdsWithDrafts = (await listDraftPhotos(transaction)).map(draft => draft.reportId);
+      await deleteUnlistedSystems(transaction, systemIds, reportIdsWithDrafts);
+    }
     await lastSyncTimeSetting.write(transaction, clock.getTime());
     return listUnclosedReportIds(transaction, { status: 'open' });
   });
   await queries.publishStoredChange();
+  // A report on screen may have been removed with its archived system, and is still served.
+  void queries.requestRefresh(['reports', 'detail']);
 
   await refreshReports(
     context,

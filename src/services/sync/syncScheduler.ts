@@ -1,9 +1,10 @@
 import { defineSetting } from '../../database/settingsRepository';
+import { MINUTE_MS } from '../../utils/durations';
 import type { SessionContext } from '../session/sessionContext';
 import { runFullSync } from './fullSync';
 
-const SYNC_INTERVAL_MS = 15 * 60_000;
-const RETRY_DELAY_MS = 30_000;
+const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
+const MIN_RETRY_DELAY_MS = 30_000;
 
 /** Zero from the start of a sync until its last thumbnail, so that an interrupted one is repeated. */
 const nextSyncTimeSetting = defineSetting<number>('nextSyncTime');
@@ -20,6 +21,7 @@ export interface SyncScheduler {
 export function createSyncScheduler(context: SessionContext): SyncScheduler {
   const { clock, connection, database, signal, reportFailure } = context;
   let runningSync: Promise<boolean> | null = null;
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
 
@@ -33,10 +35,12 @@ export function createSyncScheduler(context: SessionContext): SyncScheduler {
       await saveNextSyncTime(0);
       await runFullSync(context);
       await saveNextSyncTime(clock.getTime() + SYNC_INTERVAL_MS);
+      retryDelayMs = MIN_RETRY_DELAY_MS;
       return true;
     } catch (error) {
       reportFailure(error);
-      if (!signal.aborted) retryTimer = setTimeout(() => void syncIfDue(), RETRY_DELAY_MS);
+      if (!signal.aborted) retryTimer = setTimeout(() => void syncIfDue(), retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, SYNC_INTERVAL_MS);
       return false;
     } finally {
       runningSync = null;
