@@ -25,8 +25,6 @@ export interface StoredQuery<Data> {
   failure: RefreshFailure | null;
   /** `failure` is set, or live `data` has expired and its refresh is still pending. */
   isOutdated: boolean;
-  /** Never rejects. */
-  refresh: () => Promise<unknown>;
 }
 
 export interface RefreshOptions {
@@ -79,7 +77,7 @@ export function useStoredQuery<Data>(
   // One row beyond `rowLimit` tells the list that there is more.
   const needsNextPage =
     isEnabled && refreshQuery.hasNextPage && fetchedCount <= rowLimit && !refreshQuery.isFetching;
-  const { fetchNextPage, refetch } = refreshQuery;
+  const { fetchNextPage } = refreshQuery;
   useEffect(() => {
     if (needsNextPage) void fetchNextPage({ cancelRefetch: false });
   }, [needsNextPage, fetchedCount, fetchNextPage]);
@@ -96,6 +94,5 @@ export function useStoredQuery<Data>(
     refreshedAt,
     failure,
     isOutdated: failure !== null || isExpired,
-    refresh: () => refetch({ cancelRefetch: false }),
   };
 }
