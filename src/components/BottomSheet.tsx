@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, memo, useContext, useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/scales';
 import { SheetPanel } from './SheetPanel';
 import { ThemedText } from './ThemedText';
@@ -28,6 +28,11 @@ export function BottomSheet(props: BottomSheetProps) {
     () => (isVisible ? navigation?.addListener('blur', () => onClose()) : undefined),
     [isVisible, navigation, onClose],
   );
+
+  // A field behind an Android Modal would stay focused, because each window has its own focus.
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
 
   // Outlasts `isVisible` by the duration of the closing animation.
   const [isPresented, setIsPresented] = useState(isVisible);

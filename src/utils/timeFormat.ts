@@ -23,6 +23,11 @@ export const formatTimeOfDay = createFormatter({ hour: '2-digit', minute: '2-dig
 /** "14 Mar 2024" */
 export const formatDate = createFormatter(DATE_OPTIONS);
 
+/** "14 Mar 2024, 09:41" */
+export function formatFullDateTime(time: Timestamp): string {
+  return `${formatDate(time)}, ${formatTimeOfDay(time)}`;
+}
+
 /** A "YYYY-MM-DD" date, which is the same day in every time zone. */
 export const formatCalendarDate = createFormatter({ ...DATE_OPTIONS, timeZone: 'UTC' });
 

@@ -61,10 +61,13 @@ export const ReportCard = memo(function ReportCard({ report, hasSystemName }: Re
 });
 
 export function ReportCardSkeleton() {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Skeleton width={ICON_SIZE} height={ICON_SIZE} borderRadius={RADIUS.tile} />
+        {!isNarrowWindow && (
+          <Skeleton width={ICON_SIZE} height={ICON_SIZE} borderRadius={RADIUS.tile} />
+        )}
         <View style={styles.skeletonText}>
           <Skeleton width="80%" height={16} />
           <Skeleton width="50%" height={12} />

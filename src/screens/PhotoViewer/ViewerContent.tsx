@@ -6,7 +6,7 @@ import { usePhotoFile } from '../../hooks/usePhotoFile';
 import { useScrollContentStyle } from '../../hooks/useScrollContentStyle';
 import type { LocalPhoto, LocalReport } from '../../services/outbox/overlay';
 import { COMPACT_FONT_SCALE, SPACING } from '../../theme/scales';
-import { formatDate, formatTimeOfDay } from '../../utils/timeFormat';
+import { formatFullDateTime } from '../../utils/timeFormat';
 import { PhotoStatus } from './PhotoStatus';
 import { ViewerPage } from './ViewerPage';
 import { ViewerToolbar } from './ViewerToolbar';
@@ -26,7 +26,7 @@ export function ViewerContent(props: ViewerContentProps) {
     <>
       <NavigationHeader
         title={`${index + 1} of ${report.photos.length}`}
-        subtitle={`${formatDate(photo.takenAt)}, ${formatTimeOfDay(photo.takenAt)}`}
+        subtitle={formatFullDateTime(photo.takenAt)}
       />
       <View style={styles.body}>
         <PhotoPager

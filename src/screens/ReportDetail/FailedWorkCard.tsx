@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ButtonRow } from '../../components/reports/ButtonRow';
 import { StatusLine } from '../../components/reports/StatusLine';
+import { usePhotoShare } from '../../hooks/usePhotoShare';
 import { useSaveFailureSnackbar } from '../../hooks/useSaveFailureSnackbar';
 import { useSession } from '../../hooks/useSession';
-import { useUnsentPhotoShare } from '../../hooks/useUnsentPhotoShare';
 import type { LocalReport } from '../../services/outbox/overlay';
 import { AlertCard, QuotedText } from './AlertCard';
 import { getFailedWork } from './failedWork';
@@ -15,7 +15,8 @@ export function FailedWorkCard({ report }: { report: LocalReport }) {
   const navigation = useNavigation();
   const { outbox } = useSession();
   const shareText = useTextShare();
-  const sharePhotos = useUnsentPhotoShare(report);
+  const unsentPhotos = report.photos.filter(photo => photo.uploadState !== 'uploaded');
+  const { startShare, isSharing } = usePhotoShare(report, unsentPhotos);
   const showSaveFailure = useSaveFailureSnackbar();
   const [isConfirming, setIsConfirming] = useState(false);
   const failedWork = getFailedWork(report);
@@ -44,7 +45,7 @@ export function FailedWorkCard({ report }: { report: LocalReport }) {
         buttons={[
           canRetry && { label: 'Retry', variant: 'primary', onPress: retryWork },
           text !== '' && { label: 'Share text', onPress: () => shareText(text) },
-          hasPhotos && { label: 'Share photos', onPress: sharePhotos },
+          hasPhotos && { label: 'Share photos', isBusy: isSharing, onPress: startShare },
           { label: 'Discard', variant: 'destructive', onPress: () => setIsConfirming(true) },
         ]}
       />

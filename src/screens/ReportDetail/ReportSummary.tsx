@@ -8,18 +8,16 @@ import { ThemedText } from '../../components/ThemedText';
 import { TouchTarget } from '../../components/TouchTarget';
 import type { LocalReport } from '../../services/outbox/overlay';
 import { SPACING } from '../../theme/scales';
-import { formatDate, formatDateTime, formatTimeOfDay } from '../../utils/timeFormat';
-
-const formatFullTime = (time: string) => `${formatDate(time)}, ${formatTimeOfDay(time)}`;
+import { formatDate, formatDateTime, formatFullDateTime } from '../../utils/timeFormat';
 
 function describeHistory(report: LocalReport): string {
   const { createdAt, createdBy, arrivedAt, finishedAt, submittedAt, submittedBy } = report;
   const lines = [`Created ${formatDate(createdAt)} by ${createdBy}`];
   if (arrivedAt && finishedAt) {
     const finishText = formatDateTime(finishedAt, Date.parse(arrivedAt));
-    lines.push(`On site ${formatFullTime(arrivedAt)} – ${finishText}`);
+    lines.push(`On site ${formatFullDateTime(arrivedAt)} – ${finishText}`);
   }
-  if (submittedAt) lines.push(`Submitted ${formatFullTime(submittedAt)} by ${submittedBy}`);
+  if (submittedAt) lines.push(`Submitted ${formatFullDateTime(submittedAt)} by ${submittedBy}`);
   return lines.join('\n');
 }
 

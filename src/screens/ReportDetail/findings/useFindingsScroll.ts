@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 
 const MAX_INPUT_HEIGHT = 320;
 /** The section's title above the input, and the save status below it. */
@@ -11,10 +12,12 @@ export function useFindingsScroll() {
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [sectionOffset, setSectionOffset] = useState(0);
   const [isFocused, setIsFocused] = useState(false);
+  // Android's back button hides the keyboard, and leaves the field focused.
+  const isTyping = useIsKeyboardVisible() && isFocused;
 
   useEffect(() => {
-    if (isFocused) scrollRef.current?.scrollTo({ y: sectionOffset });
-  }, [isFocused, sectionOffset, viewportHeight]);
+    if (isTyping) scrollRef.current?.scrollTo({ y: sectionOffset });
+  }, [isTyping, sectionOffset, viewportHeight]);
 
   return {
     scrollRef,

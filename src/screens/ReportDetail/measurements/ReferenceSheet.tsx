@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { BottomSheet, useCloseSheet } from '../../../components/BottomSheet';
 import { IconButton } from '../../../components/IconButton';
 import { getDisplayUnit } from '../../../components/points/pointDisplay';
@@ -8,7 +8,7 @@ import { TextField } from '../../../components/TextField';
 import { SAVE_FAILURE_MESSAGE } from '../../../hooks/useSaveFailureSnackbar';
 import { useSession } from '../../../hooks/useSession';
 import type { Measurement } from '../../../networking/generated/api';
-import { SPACING, TYPOGRAPHY } from '../../../theme/scales';
+import { MOTION_DURATION_MS, SPACING, TYPOGRAPHY } from '../../../theme/scales';
 import { appendUnit } from '../../../utils/numberFormat';
 import { TimeField } from '../TimeField';
 import { formatDecimalInput, parseDecimalInput, toggleSign } from './decimalInput';
@@ -46,6 +46,13 @@ function ReferenceForm({ reportId, measurement }: { reportId: string; measuremen
   const [input, setInput] = useState(reference ? formatDecimalInput(reference.value) : '');
   const [error, setError] = useState<InputError>();
   const unit = getDisplayUnit(measurement.pointName, measurement.unit);
+  const inputRef = useRef<TextInput>(null);
+
+  // `autoFocus` runs before an Android Modal's window has the focus, and so opens no keyboard.
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), MOTION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function changeInput(text: string) {
     setInput(text);
@@ -85,9 +92,9 @@ function ReferenceForm({ reportId, measurement }: { reportId: string; measuremen
       <View style={styles.inputRow}>
         <View style={styles.field}>
           <TextField
+            ref={inputRef}
             label="Handheld value"
             hint={unit}
-            autoFocus
             selectTextOnFocus
             inputMode="decimal"
             value={input}

@@ -7,7 +7,7 @@ import type { LocalReport } from '../../../services/outbox/overlay';
 import { SPACING } from '../../../theme/scales';
 
 function describeDelay({ unsentEntries }: LocalReport, isOnline: boolean): string {
-  if (unsentEntries.some(hasFailed)) return 'Submits once the problem below is solved';
+  if (unsentEntries.some(hasFailed)) return 'Not submitted yet – see the problem below';
   return isOnline ? 'Submitting…' : 'Submits when you are back online';
 }
 
