@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { afterAll, afterEach, expect, it, vi } from 'vitest';
 import { migrateDatabase } from '../database/migrate.js';
 import { events } from '../database/schema/events.js';
@@ -42,6 +42,19 @@ it('delays offline notifications of every organisation until 15 minutes after th
       { type: 'system_offline', shouldNotify: true },
     ]);
   }
+});
+
+it('continues with the other organisations when a job fails for one', async () => {
+  const failingPool = await createMonitoredPool(server);
+  const otherPool = await createMonitoredPool(server);
+  for (const pool of [failingPool, otherPool]) await pool.postValues([7.2, 20]);
+  await server.database.execute(
+    sql.raw(`alter table events add check (org_id <> '${failingPool.orgId}') not valid`),
+  );
+
+  await findJob('detect-offline-systems').run();
+
+  expect(await otherPool.readEvents()).toMatchObject([{ type: 'system_offline' }]);
 });
 
 it.each([

@@ -14,7 +14,8 @@ function getRetentionCutoff(retentionDays: number): Date {
   return new Date(Date.now() - retentionDays * 86_400_000);
 }
 
-export function createMonitoringJobs({ config, database, shutdownSignal }: Dependencies): Job[] {
+export function createMonitoringJobs(dependencies: Dependencies): Job[] {
+  const { config, database, logger, shutdownSignal } = dependencies;
   const startTimeMs = Date.now();
   const { readingRetentionDays } = config;
 
@@ -29,7 +30,9 @@ export function createMonitoringJobs({ config, database, shutdownSignal }: Depen
       async run() {
         for (const { id } of await database.select({ id: organizations.id }).from(organizations)) {
           if (shutdownSignal.aborted) return;
-          await runForTenant(createTenant(database, id));
+          await runForTenant(createTenant(database, id)).catch((error: unknown) =>
+            logger.error({ job: name, orgId: id, error }, 'job failed'),
+          );
         }
       },
     };
