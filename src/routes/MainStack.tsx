@@ -16,14 +16,12 @@ export function MainStack() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="SystemDetail" component={SystemDetailScreen} />
-      {/* The full-width back swipe of iOS would compete with scrubbing. The edge swipe remains. */}
-      <Stack.Screen
-        name="PointChart"
-        component={PointChartScreen}
-        options={{ fullScreenGestureEnabled: false }}
-      />
       <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
-      <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
+      {/* The full-width back swipe of iOS would compete with panning. The edge swipe remains. */}
+      <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+        <Stack.Screen name="PointChart" component={PointChartScreen} />
+        <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
+      </Stack.Group>
       <Stack.Group screenOptions={{ animation: 'fade', fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Scanner" component={ScannerScreen} />
         <Stack.Screen name="AddPhotos" component={AddPhotosScreen} />
