@@ -201,7 +201,7 @@ it('replaces a download in the background task once its list is an hour old', as
   const newVersion = putDocument(server, 'D-0', 'version 2');
   jest.spyOn(session.clock, 'getTime').mockReturnValue(Date.now() + 2 * HOUR_MS);
 
-  await session.documents.updateDownloads();
+  await session.runBackgroundTask();
 
   expect(getStatus(session, newVersion)).toBe('available');
 });

@@ -48,6 +48,7 @@ export async function openSession(options: SessionOptions) {
   async function runBackgroundTask(): Promise<void> {
     await connection.probeServer();
     await Promise.all([events.catchUp(), outbox.sendNow()]);
+    await documents.updateDownloads().catch(context.reportFailure);
   }
 
   /** Ends every request, timer and subscription of the session. */
