@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MeasuringPoint } from '../../networking/generated/api';
 import { RADIUS } from '../../theme/scales';
@@ -30,9 +31,10 @@ export function PointTileRow({ points, ...context }: PointTileRowProps) {
   );
 }
 
-export function PointGridSkeleton() {
+export function PointGridSkeleton({ header }: { header?: ReactNode }) {
   return (
     <SkeletonGroup>
+      {header}
       {[0, 1].map(rowIndex => (
         <View key={rowIndex} style={styles.row}>
           <Skeleton flex={1} height={POINT_TILE_HEIGHT} borderRadius={RADIUS.card} />

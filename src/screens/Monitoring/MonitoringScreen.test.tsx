@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { HOUR_MS } from '../../utils/durations';
@@ -26,6 +26,19 @@ it('counts the systems of each status', async () => {
   expect(
     await screen.findByLabelText('Systems: 1 Alarm, 0 Warning, 0 Offline, 1 OK'),
   ).toBeVisible();
+});
+
+it('closes the search on Android back', async () => {
+  await openMonitoring();
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  fireEvent.press(screen.getByRole('button', { name: 'Search' }));
+  platform.restore();
+  const [, handleBack] = addListener.mock.lastCall;
+
+  act(() => expect(handleBack()).toBe(true));
+
+  expect(screen.queryByLabelText('Search dashboards')).toBeNull();
 });
 
 it('shows the age of a silent point on a live system', async () => {

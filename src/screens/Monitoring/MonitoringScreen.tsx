@@ -11,6 +11,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { DEFAULT_CRITERIA } from '../../components/systems/systemIndex';
 import { SystemList } from '../../components/systems/SystemList';
 import { TabHeader } from '../../components/TabHeader';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useSystems } from '../../hooks/useSystems';
 import { RADIUS, SPACING } from '../../theme/scales';
 import { describeRefresh } from './refreshText';
@@ -26,6 +27,8 @@ export function MonitoringScreen() {
     setIsSearching(!isSearching);
     setCriteria(DEFAULT_CRITERIA);
   }
+
+  useAndroidBack(isSearching, toggleSearch);
 
   return (
     <ScreenLayout>
@@ -81,9 +84,14 @@ export function MonitoringScreen() {
 function MonitoringSkeleton() {
   return (
     <View style={styles.skeleton}>
-      <Skeleton height={STATUS_SUMMARY_HEIGHT} borderRadius={RADIUS.sheet} />
-      <Skeleton width="40%" height={20} />
-      <PointGridSkeleton />
+      <PointGridSkeleton
+        header={
+          <View style={styles.skeletonHeader}>
+            <Skeleton height={STATUS_SUMMARY_HEIGHT} borderRadius={RADIUS.sheet} />
+            <Skeleton width="40%" height={20} />
+          </View>
+        }
+      />
     </View>
   );
 }
@@ -91,5 +99,6 @@ function MonitoringSkeleton() {
 const styles = StyleSheet.create({
   searchRow: { flexDirection: 'row', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   listHeader: { gap: SPACING.md, paddingBottom: SPACING.xs },
-  skeleton: { flex: 1, gap: SPACING.lg, paddingHorizontal: SPACING.lg },
+  skeleton: { flex: 1, paddingHorizontal: SPACING.lg },
+  skeletonHeader: { gap: SPACING.lg, paddingBottom: SPACING.lg },
 });
