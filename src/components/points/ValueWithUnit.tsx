@@ -1,13 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
-import { COMPACT_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '../../theme/scales';
+import { COMPACT_FONT_SCALE, TYPOGRAPHY } from '../../theme/scales';
 import { ThemedText } from '../ThemedText';
+
+const UNIT_VARIANTS = {
+  display: 'heading',
+  title: 'label',
+  headline: 'label',
+  heading: 'footnote',
+} as const;
 
 interface ValueWithUnitProps {
   valueText: string;
   unit: string;
-  variant: TextVariant;
+  variant: keyof typeof UNIT_VARIANTS;
   color: ColorName;
   /** Aligned to the end of the last line. */
   trailing?: ReactNode;
@@ -36,7 +43,7 @@ export function ValueWithUnit({ valueText, unit, variant, color, trailing }: Val
       </ThemedText>
       {unit !== '' && (
         <ThemedText
-          variant={variant === 'heading' ? 'footnote' : 'label'}
+          variant={UNIT_VARIANTS[variant]}
           color={color === 'onSurface' ? 'onSurfaceVariant' : color}
           numberOfLines={1}>
           {unit}

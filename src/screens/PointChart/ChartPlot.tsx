@@ -80,14 +80,10 @@ export const ChartPlot = memo(function ChartPlot({
         <Path d={geometry.linePath} fill="none" strokeWidth={2} />
       </G>
       {latestPosition && !isOutdated && (
-        <Circle
-          cx={latestPosition.x}
-          cy={latestPosition.y}
-          r={5}
-          fill={colors[STATUS_FILL_COLORS[latestTone]]}
-          stroke={colors.surface}
-          strokeWidth={2}
-        />
+        <G fill={colors[STATUS_FILL_COLORS[latestTone]]}>
+          <Circle cx={latestPosition.x} cy={latestPosition.y} r={8} opacity={0.25} />
+          <Circle cx={latestPosition.x} cy={latestPosition.y} r={4} />
+        </G>
       )}
     </Svg>
   );

@@ -61,9 +61,9 @@ function PointDetails({ point, isOutdated }: { point: MeasuringPoint; isOutdated
 function PointSkeleton() {
   return (
     <SkeletonGroup style={styles.skeleton}>
-      <Skeleton width="40%" height={73} borderRadius={RADIUS.tile} />
+      <Skeleton width="40%" height={83} borderRadius={RADIUS.tile} />
       <Skeleton height={MIN_TOUCH_SIZE} />
-      <Skeleton height={315} borderRadius={RADIUS.card} />
+      <Skeleton height={317} borderRadius={RADIUS.card} />
     </SkeletonGroup>
   );
 }

@@ -116,3 +116,14 @@ it('labels a thin upper band below its limit, inside the plot', () => {
 
   expect(limit.labelY).toBeGreaterThan(limit.y);
 });
+
+it('moves the label of a limit out of its band when the line passes through it', () => {
+  const buckets = [
+    createBucket(0, { min: 8.55, max: 8.55, average: 8.55 }),
+    createBucket(12 * HOUR_MS),
+  ];
+
+  const { limit } = createGeometry(buckets).bands.at(-1);
+
+  expect(limit.labelY).toBeGreaterThan(limit.y);
+});

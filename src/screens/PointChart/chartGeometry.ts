@@ -35,7 +35,10 @@ function createPath(vertices: readonly string[]): string {
   return `M${vertices[0]}L${vertices.join(' ')}`;
 }
 
-function getBands(point: MeasuringPoint, scaleY: Scale) {
+/** Whether the series passes through `label`, drawn from `top` down at the left of the plot. */
+type CollisionTest = (label: string, top: number) => boolean;
+
+function getBands(point: MeasuringPoint, scaleY: Scale, hasCollision: CollisionTest) {
   return getLimitZones(point).flatMap(({ status, low, high }) => {
     const y = scaleY(high);
     const height = scaleY(low) - y;
@@ -45,15 +48,13 @@ function getBands(point: MeasuringPoint, scaleY: Scale) {
     const statusLabel = STATUS_APPEARANCE[status].label;
     const isUpperBand = high === Infinity || low === point.warnHigh;
     const limitY = isUpperBand ? y + height : y;
-    // The label is inside its band, unless the edge of the plot would clip it there.
-    const isLabelAbove = height < LABEL_HEIGHT ? !isUpperBand : isUpperBand;
-    const limit = {
-      y: limitY,
-      labelY: limitY + (isLabelAbove ? -6 : 14),
-      label: isUpperBand
-        ? `${statusLabel} above ${formatLimit(low)}`
-        : `${statusLabel} below ${formatLimit(high)}`,
-    };
+    const label = isUpperBand
+      ? `${statusLabel} above ${formatLimit(low)}`
+      : `${statusLabel} below ${formatLimit(high)}`;
+    const isLabelInBand =
+      height >= LABEL_HEIGHT && !hasCollision(label, isUpperBand ? limitY - LABEL_HEIGHT : limitY);
+    const isLabelAbove = isLabelInBand === isUpperBand;
+    const limit = { y: limitY, labelY: limitY + (isLabelAbove ? -6 : 14), label };
     // An inner band can be too thin for a label.
     const isOutermost = isUpperBand ? y === 0 : scaleY(low) === PLOT_HEIGHT;
     return { status, y, height, limit: isOutermost ? limit : null };
@@ -72,7 +73,7 @@ function getTimeLabels(domain: Interval, scaleX: Scale) {
     ({ width }) => width + LABEL_MARGIN > (right - left) / ticks.length,
   );
   return ticks
-    .filter(({ x, width }) => x + width / 2 <= right)
+    .filter(({ x, width }) => x + width / 2 <= right + LABEL_MARGIN)
     .filter((_, index) => !hasOverlap || index % 2 === 0);
 }
 
@@ -98,6 +99,12 @@ export function getChartGeometry(series: ReadingSeries, point: MeasuringPoint, w
       return { x: scaleX(centerTime), y: scaleY(bucket.average), bucket };
     }),
   );
+  const allSamples = segments.flat();
+  const hasCollision: CollisionTest = (label, top) =>
+    allSamples.some(
+      ({ x, y }) =>
+        x < plotLeft + label.length * CHARACTER_WIDTH && y > top && y < top + LABEL_HEIGHT,
+    );
   const createEnvelopePath = (samples: ChartSample[]) => {
     const upperEdge = samples.map(({ x, bucket }) => `${x},${scaleY(bucket.max)}`);
     const lowerEdge = samples.map(({ x, bucket }) => `${x},${scaleY(bucket.min)}`);
@@ -107,14 +114,14 @@ export function getChartGeometry(series: ReadingSeries, point: MeasuringPoint, w
   return {
     width,
     plotLeft,
-    bands: getBands(point, scaleY),
+    bands: getBands(point, scaleY, hasCollision),
     valueLabels: valueTicks
       .map(({ value, label }) => ({ y: scaleY(value), label }))
       .filter(({ y }) => y >= LABEL_MARGIN),
     timeLabels: getTimeLabels(timeDomain, scaleX),
     linePath: segments.map(samples => createPath(samples.map(({ x, y }) => `${x},${y}`))).join(''),
     envelopePath: segments.map(createEnvelopePath).join(''),
-    samples: segments.flat(),
+    samples: allSamples,
     latestPosition: latestReading && {
       x: scaleX(Date.parse(latestReading.ts)),
       y: scaleY(latestValue),
