@@ -15,8 +15,6 @@ interface NavigationHeaderProps {
   subtitle?: string;
   /** `close` is for a camera screen in the dark theme. */
   leadingButton?: keyof typeof LEADING_BUTTONS;
-  /** Defaults to leaving the screen. */
-  onBack?: () => void;
   actions?: ReactNode;
 }
 
@@ -24,19 +22,15 @@ export function NavigationHeader({
   title,
   subtitle,
   leadingButton = 'back',
-  onBack,
   actions,
 }: NavigationHeaderProps) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton
-        {...LEADING_BUTTONS[leadingButton]}
-        onPress={onBack ?? (() => navigation.goBack())}
-      />
+      <IconButton {...LEADING_BUTTONS[leadingButton]} onPress={() => navigation.goBack()} />
       <View style={styles.text}>
         {Boolean(title) && (
-          <ThemedText role="heading" variant="heading" isCentered numberOfLines={1}>
+          <ThemedText role="heading" variant="heading" isCentered numberOfLines={2}>
             {title}
           </ThemedText>
         )}

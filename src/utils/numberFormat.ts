@@ -68,9 +68,9 @@ export function formatLimit(limit: number): string {
   return formatNumber(limit, decimalPlaces ?? MAX_EXTRA_DECIMAL_PLACES);
 }
 
-/** `unit` is empty for a dimensionless point. */
+/** Joins with a no-break space. `unit` is empty for a dimensionless point. */
 export function appendUnit(valueText: string, unit: string): string {
-  return unit === '' ? valueText : `${valueText} ${unit}`;
+  return unit === '' ? valueText : `${valueText}\u00A0${unit}`;
 }
 
 /** "1 photo", "1,200 photos". */

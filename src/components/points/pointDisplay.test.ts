@@ -13,7 +13,7 @@ const POINT = {
 const CONTEXT = { isOutdated: false, nowMs: Date.parse(READING.ts) + 3 * HOUR_MS };
 
 it('speaks the name, value, unit and status', () => {
-  expect(getPointDisplay(POINT, CONTEXT).accessibleName).toBe('Redox, 910 mV, Alarm');
+  expect(getPointDisplay(POINT, CONTEXT).accessibleName).toBe('Redox, 910\u00A0mV, Alarm');
 });
 
 it('grays a point that has been silent for 3 h and shows its age', () => {

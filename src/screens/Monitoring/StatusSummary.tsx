@@ -55,7 +55,9 @@ const createStyles = ({ colors, spacing, radius }: Theme) =>
   StyleSheet.create({
     card: { minHeight: STATUS_SUMMARY_HEIGHT, flexDirection: 'row', padding: spacing.sm },
     cell: {
-      flex: 1,
+      minWidth: 56,
+      flexGrow: 1,
+      flexShrink: 1,
       alignItems: 'center',
       justifyContent: 'center',
       paddingBottom: spacing.xs,

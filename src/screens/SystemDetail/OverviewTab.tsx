@@ -67,7 +67,9 @@ export function OverviewTab({ system, header }: OverviewTabProps) {
               />
             </ListCard>
           </DetailSection>
-          <DetailSection title={`Components · ${components.length}`} />
+          <DetailSection
+            title={components.length > 0 ? `Components · ${components.length}` : 'Components'}
+          />
         </>
       }
       ListEmptyComponent={<Notice icon="cube" message="No components recorded yet" />}

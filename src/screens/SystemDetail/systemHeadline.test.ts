@@ -45,7 +45,7 @@ function createHeadline({
 
 it('names the active alarm and since when', () => {
   expect(createHeadline({ status: 'alarm', value: 900, alarms: [ALARM] })).toEqual({
-    title: 'Redox 900 mV is above 880 mV',
+    title: 'Redox 900\u00A0mV is above 880\u00A0mV',
     detail: `Since ${formatTimeOfDay(START_TIME)} · 17 min`,
     pointId: 'P-1',
   });
@@ -68,8 +68,8 @@ it('gives a lower bound when active alarms fill the first page', () => {
 });
 
 it.each([
-  ['Redox went above 880 mV', { status: 'ok', alarms: [ALARM] }],
-  ['Redox 700 mV is below 720', { status: 'warning', value: 700 }],
+  ['Redox went above 880\u00A0mV', { status: 'ok', alarms: [ALARM] }],
+  ['Redox 700\u00A0mV is below 720', { status: 'warning', value: 700 }],
   ['All values within limits', { status: 'ok', alarms: [{ ...ALARM, endedAt: START_TIME }] }],
   ['All values within limits', { status: 'ok', pointStatus: 'alarm', value: 900 }],
   ['Last known values within limits', { status: 'ok', isOutdated: true }],

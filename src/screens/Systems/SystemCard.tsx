@@ -15,9 +15,12 @@ import { useLivePoints } from '../../hooks/useLivePoints';
 import type { Theme } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useStyles } from '../../theme/useStyles';
-import { getSystemCardModel } from './systemCardModel';
+import { getSystemCardModel, MAX_VALUE_COUNT } from './systemCardModel';
 
 const RING_SIZE = 48;
+/** A longer name takes the card's width, and its status badge moves to the line below. */
+const MAX_SHORT_NAME_LENGTH = 26;
+const NARROW_TILE_COUNT = 2;
 
 export const SystemCard = memo(function SystemCard({
   system,
@@ -32,6 +35,10 @@ export const SystemCard = memo(function SystemCard({
   const model = getSystemCardModel({ system, isOutdated, pointsQuery, pointContext });
   const ringColor =
     STATUS_FILL_COLORS[isOutdated ? 'neutral' : STATUS_APPEARANCE[system.status].tone];
+
+  const values = isNarrowWindow ? model.values.slice(0, NARROW_TILE_COUNT) : model.values;
+  const hasLongName = system.name.length > MAX_SHORT_NAME_LENGTH;
+  const badge = <StatusBadge status={system.status} isOutdated={isOutdated} />;
 
   return (
     <Card
@@ -50,17 +57,24 @@ export const SystemCard = memo(function SystemCard({
           <ThemedText variant="heading" numberOfLines={4}>
             {system.name}
           </ThemedText>
-          <ThemedText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-            {system.addressText}
-          </ThemedText>
+          <View style={styles.header}>
+            <ThemedText
+              variant="caption"
+              color="onSurfaceVariant"
+              numberOfLines={1}
+              style={styles.expanded}>
+              {system.addressText}
+            </ThemedText>
+            {hasLongName && badge}
+          </View>
         </View>
-        <StatusBadge status={system.status} isOutdated={isOutdated} />
+        {!hasLongName && badge}
       </View>
       {pointsQuery.state === 'loading' && <ValuesSkeleton />}
-      {model.values.length > 0 && (
+      {values.length > 0 && (
         // The card's label includes the values; TalkBack would also stop at each tile.
         <View aria-hidden style={styles.row}>
-          {model.values.map(({ name, valueText, unit, tone, status }, index) => (
+          {values.map(({ name, valueText, unit, tone, status }, index) => (
             <CompactTile
               key={index}
               name={name}
@@ -94,9 +108,10 @@ export const SystemCard = memo(function SystemCard({
 function ValuesSkeleton() {
   const { radius } = useTheme();
   const styles = useStyles(createStyles);
+  const length = useIsNarrowWindow() ? NARROW_TILE_COUNT : MAX_VALUE_COUNT;
   return (
     <View style={styles.row}>
-      {[0, 1, 2].map(index => (
+      {Array.from({ length }, (_, index) => (
         <Skeleton key={index} flex={1} height={COMPACT_TILE_HEIGHT} borderRadius={radius.tile} />
       ))}
     </View>
@@ -104,14 +119,15 @@ function ValuesSkeleton() {
 }
 
 export function SystemCardSkeleton() {
+  const isNarrowWindow = useIsNarrowWindow();
   const styles = useStyles(createStyles);
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Skeleton width={RING_SIZE} height={RING_SIZE} />
+        {!isNarrowWindow && <Skeleton width={RING_SIZE} height={RING_SIZE} />}
         <View style={[styles.expanded, styles.skeletonLines]}>
-          <Skeleton width="60%" height={14} />
-          <Skeleton width="85%" height={10} />
+          <Skeleton width="60%" height={16} />
+          <Skeleton width="85%" height={11} />
         </View>
         <Skeleton width={70} height={26} />
       </View>

@@ -12,7 +12,7 @@ import type { StoredQuery } from '../../hooks/useStoredQuery';
 import type { MeasuringPoint, SystemSummary } from '../../networking/generated/api';
 import { formatCount } from '../../utils/numberFormat';
 
-const MAX_VALUE_COUNT = 3;
+export const MAX_VALUE_COUNT = 3;
 
 interface SystemCardInput {
   system: SystemSummary;
