@@ -35,8 +35,10 @@ export function EmptyState({ icon, tone, title, message, action, children }: Emp
           </ThemedText>
         )}
       </View>
-      {action && <Button variant="tonal" isCompact style={styles.action} {...action} />}
-      {children}
+      <View style={styles.actions}>
+        {action && <Button variant="tonal" isCompact {...action} />}
+        {children}
+      </View>
     </ScreenScrollView>
   );
 }
@@ -50,5 +52,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.lg,
   },
   text: { width: '100%', maxWidth: 300, gap: SPACING.sm },
-  action: { minWidth: 120 },
+  actions: { minWidth: 140, gap: SPACING.sm },
 });

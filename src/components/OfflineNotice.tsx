@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import type { StoredQuery } from '../hooks/useStoredQuery';
 import { SPACING } from '../theme/scales';
@@ -11,10 +13,12 @@ export function OfflineNotice({ query }: { query: StoredQuery<unknown> }) {
   const timeText = useCurrentTime(nowMs =>
     state === 'ready' && failure && refreshedAt ? formatDateTime(refreshedAt, nowMs) : null,
   );
+  const reason = failure === 'offline' ? 'Offline' : 'Update failed';
+  useAnnouncement(useIsFocused() && timeText !== null ? reason : null);
   if (timeText === null) {
     return null;
   }
-  const message = `${failure === 'offline' ? 'Offline' : 'Update failed'} – last updated ${timeText}`;
+  const message = `${reason} – last updated ${timeText}`;
   return <Notice icon="cloud" message={message} style={styles.notice} />;
 }
 

@@ -40,7 +40,7 @@ export function QueryContent<Data>({
           icon="triangle-exclamation"
           tone="warning"
           title={`Could not load ${subject}`}
-          message="Something went wrong. Try again in a moment."
+          message="Try again in a moment."
           action={retryAction}
         />
       );

@@ -25,7 +25,8 @@ export function QueryNotice({ state, subject, emptyIcon, emptyMessage }: QueryNo
       return (
         <Notice
           icon="triangle-exclamation"
-          message={`${subject} could not be loaded`}
+          tone="warning"
+          message={`Could not load the ${subject.toLowerCase()}`}
           action={{ label: 'Retry', onPress: refreshScreen }}
         />
       );
