@@ -60,7 +60,11 @@ test('the row of screens in the README', async ({ app, page, phone }) => {
   await pressButton(app, 'Back');
   await openReport(app, 'Acid pump loses prime');
   await expect(getButton(app, /^Photo \d/).locator('img')).toHaveCount(3);
-  await app.getByRole('heading', { name: 'Findings' }).evaluate(title => title.scrollIntoView());
+  await app.getByRole('heading', { name: 'Findings' }).evaluate(title => {
+    // Also scrolls past the shadow of the card above.
+    title.style.scrollMarginTop = '-12px';
+    title.scrollIntoView();
+  });
   await addScreen(getButton(app, /^Photo 3/));
 
   const { size } = await sharp(Buffer.from(drawRow(screenshots)))

@@ -9,7 +9,14 @@ export const LONG_PERSON_NAME = 'Maximiliane Alexandra Featherstonehaugh-Cholmon
 
 const POINT_COUNT = 30;
 const EXTREME_POINTS = [
-  { name: LONG_POINT_NAME, unit: 'µS/cm', value: 12_500, warnHigh: 10_000, alarmHigh: 12_000 },
+  {
+    name: LONG_POINT_NAME,
+    unit: 'µS/cm',
+    value: 12_500,
+    decimalPlaces: 0,
+    warnHigh: 10_000,
+    alarmHigh: 12_000,
+  },
   { name: 'Chlorine dioxide', unit: 'mg/L', value: 0.004, warnLow: 0.005, alarmLow: 0.001 },
   { name: 'Redox', unit: 'mV', value: -1250, warnLow: -1000 },
 ];
