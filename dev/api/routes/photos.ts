@@ -37,6 +37,7 @@ export function createPhotoRoutes(data: InMemoryData) {
       });
       data.files.set(photo.attachmentRef, bytes);
       report.photos.push(photo);
+      report.photos.sort((first, second) => Date.parse(first.takenAt) - Date.parse(second.takenAt));
       recordTechnicianEdit(report);
       return context.json(photo, 201);
     })

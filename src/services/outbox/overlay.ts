@@ -64,9 +64,12 @@ export function overlayReport(report: Report, entries: OutboxEntry[]): LocalRepo
     unsentEntries,
   };
   const editedCopy = unsentEntries.reduce<LocalReport>(applyEntry, serverCopy);
-  if (report.status === 'open') return editedCopy;
+  const photos = [...editedCopy.photos].sort(
+    (first, second) => Date.parse(first.takenAt) - Date.parse(second.takenAt),
+  );
+  if (report.status === 'open') return { ...editedCopy, photos };
   // A finished report shows what it really contains. Unsent text and photos stay visible beside it.
-  return { ...serverCopy, unsentFindings: editedCopy.unsentFindings, photos: editedCopy.photos };
+  return { ...serverCopy, unsentFindings: editedCopy.unsentFindings, photos };
 }
 
 export function overlayAlarm(alarm: Alarm, entries: OutboxEntry[]): LocalAlarm {

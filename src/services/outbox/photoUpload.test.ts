@@ -100,6 +100,19 @@ it('marks a photo as failed after three retries', async () => {
   expect(listUploads(phone)).toHaveLength(4);
 });
 
+it('keeps a failed photo before a later one that was uploaded', async () => {
+  const { phone, session } = await startSyncedServices();
+  phone.network.injectFault({ path: UPLOAD_PATH, fault: 500, count: 4 });
+  await queuePhoto(phone, session, 'R-1', 'before');
+  await jest.advanceTimersByTimeAsync(1000);
+
+  await queuePhoto(phone, session, 'R-1', 'after');
+
+  await advanceTimeUntil(async () =>
+    expect(await listUploadStates(session)).toEqual(['failed', 'uploaded']),
+  );
+});
+
 it('uploads a failed photo on Retry', async () => {
   const { phone, session } = await startSyncedServices();
   phone.network.injectFault({ path: UPLOAD_PATH, fault: 500, count: 4 });

@@ -49,6 +49,20 @@ it('lists photos with the same file name and content separately, in upload order
   });
 });
 
+it('lists a photo that arrives late by the time that it was taken', async () => {
+  const { technicianClient, reportPath } = await createReportFixture(server);
+
+  await uploadPhoto(technicianClient, reportPath, { id: 'after', takenAt: '2026-03-05T10:00:00Z' });
+  await uploadPhoto(technicianClient, reportPath, {
+    id: 'before',
+    takenAt: '2026-03-05T09:00:00Z',
+  });
+
+  expect((await technicianClient.get(reportPath)).body).toMatchObject({
+    photos: [{ id: 'before' }, { id: 'after' }],
+  });
+});
+
 it('accepts exactly 50 of 53 concurrent uploads', async () => {
   const { technicianClient, reportPath } = await createReportFixture(server);
 

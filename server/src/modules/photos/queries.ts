@@ -37,7 +37,7 @@ export async function requirePhotoRow(
   return row;
 }
 
-/** Lists the photos of `reportIds`, in each report's order of upload. */
+/** Lists the photos of `reportIds`, oldest first: a retried upload can arrive after later ones. */
 export async function listPhotos(
   transaction: TenantTransaction,
   reportIds: string[],
@@ -46,7 +46,7 @@ export async function listPhotos(
     .select()
     .from(photos)
     .where(and(equalsAny(photos.reportId, reportIds), isNull(photos.removedAt)))
-    .orderBy(photos.sortIndex);
+    .orderBy(photos.takenAt, photos.sortIndex);
   return rows.map(convertPhotoRow);
 }
 
