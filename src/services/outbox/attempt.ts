@@ -4,6 +4,7 @@ import { replaceFile } from '../../utils/files';
 import { downloadThumbnails, getPhotoPaths } from '../photos/photoFiles';
 import { refreshReports } from '../resources/reportResource';
 import type { SessionContext } from '../session/sessionContext';
+import { refreshCurrentUser } from '../sync/currentUser';
 import { deleteReplacedEntries } from './enqueue';
 import { RETRIES_EXHAUSTED } from './ordering';
 import { sendEntry, type ResultWriter } from './sendEntry';
@@ -38,8 +39,7 @@ async function completeEntry(
 async function rejectEntry(context: SessionContext, entry: OutboxEntry, failureCode: string) {
   // The user needs the server's copy to understand the rejection, and to resolve a conflict.
   if (entry.operation.type !== 'acknowledgeAlarm') await refreshReports(context, [entry.subjectId]);
-  if (failureCode === 'role_forbidden')
-    context.userStore.setState(await context.api.getCurrentUser());
+  if (failureCode === 'role_forbidden') await refreshCurrentUser(context);
   await failEntry(context, entry, failureCode);
 }
 

@@ -62,10 +62,12 @@ describe('deleting a report', () => {
     phone.network.injectFault({ method: 'PATCH', fault: 500, count: 4 });
     await session.reportEditor.editFindings(reportId, '', 'a');
     await exhaustRetries(session);
+    const serverReport = findReport(server, reportId);
 
     await session.reportEditor.deleteReport(reportId);
     await session.outbox.sendNow();
 
+    expect(serverReport.findings).toBe('');
     expect(findReport(server, reportId)).toBeUndefined();
   });
 

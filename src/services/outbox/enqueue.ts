@@ -55,7 +55,7 @@ export async function enqueueEntry(transaction: Transaction, entry: NewOutboxEnt
   const entries = await listEntries(transaction, entry.subjectId);
   if (operation.type === 'deleteReport') return enqueueDeletion(transaction, entry, entries);
 
-  const previous = entries.findLast(other => haveSameTarget(other.operation, operation));
+  const previous = entries.filter(other => haveSameTarget(other.operation, operation)).at(-1);
   if (!previous || previous.isAttempted) {
     await insertEntry(transaction, entry);
     return deleteReplacedEntries(transaction, entry.subjectId);

@@ -4,6 +4,7 @@ import { deleteReport } from '../../database/reportRepository';
 import type { Alarm } from '../../networking/generated/api';
 import { deleteUnreferencedPhotoFiles } from '../photos/photoFiles';
 import type { SessionContext } from '../session/sessionContext';
+import { refreshCurrentUser } from '../sync/currentUser';
 import { enqueueEntry } from './enqueue';
 import { isBlocked } from './ordering';
 import { createSender } from './sender';
@@ -41,6 +42,10 @@ export function createOutbox(context: SessionContext) {
   }
 
   function retryFailedEntries(subjectId: string): Promise<void> {
+    // A viewer retries once their role has been restored.
+    if (userStore.getState().role === 'viewer') {
+      refreshCurrentUser(context).catch(context.reportFailure);
+    }
     return changeEntries(transaction => resetFailedEntries(transaction, subjectId));
   }
 

@@ -84,3 +84,16 @@ describe('findings that changed on both sides', () => {
     );
   });
 });
+
+it('learns of a restored role on Retry', async () => {
+  const { phone, server, session } = await startSyncedServices();
+  const user = server.data.users.find(({ id }) => id === 'U-1');
+  user.role = 'viewer';
+  await queuePhoto(phone, session, 'R-1', 'valve');
+  await waitUntil(() => session.userStore.getState().role === 'viewer');
+  user.role = 'technician';
+
+  await session.outbox.retryFailedEntries('R-1');
+
+  await waitUntil(() => expect(session.userStore.getState().role).toBe('technician'));
+});

@@ -17,6 +17,7 @@ import {
 } from '../resources/systemResources';
 import type { WriteGuard } from '../resources/writeGuard';
 import type { SessionContext } from '../session/sessionContext';
+import { refreshCurrentUser } from './currentUser';
 
 async function storeSyncItems(
   transaction: Transaction,
@@ -64,8 +65,8 @@ async function storeAllPages(context: SessionContext) {
 
 /** Stores everything that must be readable offline. Nothing is removed unless every page arrived. */
 export async function runFullSync(context: SessionContext): Promise<void> {
-  const { api, clock, database, queries, userStore } = context;
-  userStore.setState(await api.getCurrentUser());
+  const { clock, database, queries } = context;
+  await refreshCurrentUser(context);
   const { reportIds, openReportPhotos } = await storeAllPages(context);
 
   // Fetched after the pages, so that a system added in the meantime is not removed.

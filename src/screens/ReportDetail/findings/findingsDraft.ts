@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { MAX_FINDINGS_LENGTH, removeInvalidCharacters } from '../../../services/outbox/reportRules';
 import { createCoalescedTask } from '../../../utils/coalescedTask';
 
-export interface DraftState {
+export interface FindingsDraftState {
   /** What the field shows in place of the stored findings. */
   text: string | null;
   status: 'saving' | 'saved' | 'failed' | 'tooLong';
@@ -10,9 +10,9 @@ export interface DraftState {
 
 export type FindingsDraft = ReturnType<typeof createFindingsDraft>;
 
-const NO_DRAFT: DraftState = { text: null, status: 'saved' };
+const NO_DRAFT: FindingsDraftState = { text: null, status: 'saved' };
 
-export function hasUnsavedText({ status }: DraftState): boolean {
+export function hasUnsavedText({ status }: FindingsDraftState): boolean {
   return status === 'failed' || status === 'tooLong';
 }
 

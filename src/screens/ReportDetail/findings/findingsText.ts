@@ -3,7 +3,7 @@ import { SAVE_FAILURE_MESSAGE } from '../../../hooks/useSaveFailureSnackbar';
 import type { LocalReport } from '../../../services/outbox/overlay';
 import { MAX_FINDINGS_LENGTH } from '../../../services/outbox/reportRules';
 import { formatCount } from '../../../utils/numberFormat';
-import type { DraftState } from './findingsDraft';
+import type { FindingsDraftState } from './findingsDraft';
 
 export function hasFindingsConflict({ status, unsentEntries }: LocalReport): boolean {
   return (
@@ -26,7 +26,10 @@ export function describeExcessLength(text: string): string | null {
   return excessLength > 0 ? `${formatCount(excessLength, 'character')} too long` : null;
 }
 
-export function getSaveStatus(report: LocalReport, { text, status }: DraftState): StatusLineProps {
+export function getSaveStatus(
+  report: LocalReport,
+  { text, status }: FindingsDraftState,
+): StatusLineProps {
   const excessText = describeExcessLength(text ?? '');
   if (excessText || status === 'failed') {
     const message = excessText

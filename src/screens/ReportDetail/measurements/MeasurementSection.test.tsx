@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard, TextInput } from 'react-native';
 import { openReport, pressControl } from '../../../../dev/testing/reportScreens';
 
 async function typeReference(text) {
@@ -22,6 +23,17 @@ it.each(['7,25', '7.25'])(
     expect(await screen.findByText('Handheld 7.25 · 0.05 above the sensor')).toBeVisible();
   },
 );
+
+it('moves the focus from the screen to the field of the open sheet', async () => {
+  await openReport('R-1');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  const focusInput = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+
+  await pressControl(/^pH, /);
+
+  await waitFor(() => expect(focusInput).toHaveBeenCalled());
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
 
 it('refuses 7,2,5 with a message', async () => {
   const { serverReport } = await openReport('R-1');

@@ -8,7 +8,7 @@ import type { LocalReport } from '../../../services/outbox/overlay';
 type SensorValues = SensorSnapshot['items'];
 
 /** Each list is undefined when the phone does not know the values at that time. */
-export interface VisitValues {
+interface VisitValues {
   asFound: SensorValues | undefined;
   asLeft: SensorValues | undefined;
 }
