@@ -35,6 +35,8 @@ const stepArbitrary = fc.oneof(
     ),
     count: fc.integer({ min: 1, max: 5 }),
   }),
+  defineStep(2, 'failNextEntry'),
+  defineStep(3, 'exhaustRetries'),
   defineStep(2, 'expireToken'),
   defineStep(3, 'setNetwork', {
     networkMode: fc.constantFrom('online', 'online', 'offline', 'noRoute'),
@@ -60,7 +62,9 @@ const REPORT_STEPS = {
   },
   addPhoto: async (run, expected) => {
     const label = `photo ${(run.photoCount += 1)}`;
-    await queuePhoto(run.phone, run.session, expected.id, label);
+    // Unlike two exposures, two steps can share a millisecond.
+    const takenAt = new Date(Date.UTC(2026, 0, 1, 0, run.photoCount)).toISOString();
+    await queuePhoto(run.phone, run.session, expected.id, label, undefined, takenAt);
     expected.photos.push(label);
   },
   removePhoto: async ({ session }, expected, { photoIndex }) => {
@@ -81,6 +85,18 @@ const REPORT_STEPS = {
 
 const PHONE_STEPS = {
   failWrites: (run, rule) => run.faultRemovers.push(run.phone.network.injectFault(rule)),
+  failNextEntry: ({ phone, faultRemovers }) => {
+    let failingKey = null;
+    const removeFault = phone.network.addInterceptor((request, forward) => {
+      const key = request.headers.get('idempotency-key');
+      failingKey ??= key;
+      return key !== null && key === failingKey ? new Response(null, { status: 500 }) : forward();
+    });
+    faultRemovers.push(removeFault);
+  },
+  exhaustRetries: async ({ session }) => {
+    for (let attempt = 0; attempt < 4; attempt += 1) await session.outbox.sendNow();
+  },
   expireToken: ({ phone }) => {
     const { authorization } = phone.network.requests.findLast(
       request => request.headers.authorization,

@@ -32,12 +32,13 @@ export function queuePhoto(
   reportId: string,
   label: string,
   sizeBytes?: number,
+  takenAt = session.clock.getTimestamp(),
 ) {
   const path = `${phone.disk.getCacheDirectory()}/capture.jpg`;
   phone.disk.writeFile(path, createJpeg(label, sizeBytes));
   return session.reportEditor.addPhoto(reportId, {
     path,
     caption: label,
-    takenAt: session.clock.getTimestamp(),
+    takenAt,
   });
 }
