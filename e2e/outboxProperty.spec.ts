@@ -18,11 +18,11 @@ const defineStep = (weight, type, fields = {}) => ({
 });
 
 const stepArbitrary = fc.oneof(
-  defineStep(5, 'typeText', { reportIndex, text: fc.constantFrom('a', 'ü', ' \n', '💧') }),
+  defineStep(7, 'typeText', { reportIndex, text: fc.constantFrom('a', 'ü', ' \n', '💧') }),
   defineStep(4, 'toggleItem', { reportIndex, itemIndex: fc.nat(LABELS.length - 1) }),
   defineStep(5, 'addPhoto', { reportIndex }),
   defineStep(3, 'removePhoto', { reportIndex, photoIndex: fc.nat(3) }),
-  defineStep(1, 'submitReport', { reportIndex }),
+  defineStep(1, 'submitReport', { reportIndex, isResponseLost: fc.boolean() }),
   defineStep(4, 'failWrites', {
     method: fc.constantFrom('POST', 'PATCH', 'DELETE'),
     fault: fc.constantFrom(
@@ -35,7 +35,7 @@ const stepArbitrary = fc.oneof(
     ),
     count: fc.integer({ min: 1, max: 5 }),
   }),
-  defineStep(2, 'failNextEntry'),
+  defineStep(3, 'failNextEntry', { method: fc.constantFrom('POST', 'PATCH') }),
   defineStep(3, 'exhaustRetries'),
   defineStep(2, 'expireToken'),
   defineStep(3, 'setNetwork', {
@@ -76,20 +76,23 @@ const REPORT_STEPS = {
       photos.find(photo => photo.caption === label).id,
     );
   },
-  submitReport: async ({ session }, expected) => {
+  submitReport: async (run, expected, { isResponseLost }) => {
     if (expected.findings.trim() === '' && expected.photos.length === 0) return;
-    await session.reportEditor.submitReport(expected.id, {});
+    if (isResponseLost) {
+      PHONE_STEPS.failWrites(run, { path: /submit$/, fault: 'lostResponse', count: 1 });
+    }
+    await run.session.reportEditor.submitReport(expected.id, {});
     expected.status = 'submitted';
   },
 };
 
 const PHONE_STEPS = {
   failWrites: (run, rule) => run.faultRemovers.push(run.phone.network.injectFault(rule)),
-  failNextEntry: ({ phone, faultRemovers }) => {
+  failNextEntry: ({ phone, faultRemovers }, { method }) => {
     let failingKey = null;
     const removeFault = phone.network.addInterceptor((request, forward) => {
       const key = request.headers.get('idempotency-key');
-      failingKey ??= key;
+      if (request.method === method) failingKey ??= key;
       return key !== null && key === failingKey ? new Response(null, { status: 500 }) : forward();
     });
     faultRemovers.push(removeFault);
@@ -179,6 +182,8 @@ test('no interleaving of work and faults loses, duplicates or reorders anything'
         }
         await drainOutbox(run);
 
+        // Retry also repeats a rejected entry, which would hide a write that was sent out of order.
+        expect(run.phone.network.requests.filter(({ status }) => status === 409)).toEqual([]);
         for (const expected of expectedReports) {
           expect(await readPlatformReport(organization.platform, expected.id)).toEqual(expected);
           const stored = await readStoredReport(run.session, expected.id);
