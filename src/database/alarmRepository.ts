@@ -2,7 +2,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Alarm } from '../networking/generated/api';
 import type { Transaction } from './database';
 import { alarms } from './schema';
-import { isOneOf, splitIntoBatches } from './statements';
+import { isOneOf, selectRows } from './statements';
 
 export interface AlarmFilter {
   systemIds: string[];
@@ -54,15 +54,13 @@ export async function writeAlarms(transaction: Transaction, items: Alarm[]): Pro
       data,
     };
   });
-  for (const batch of splitIntoBatches(rows)) {
-    await transaction
-      .insert(alarms)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: alarms.id,
-        set: { isActive: sql`excluded.is_active`, data: sql`excluded.data` },
-      });
-  }
+  await transaction
+    .insert(alarms)
+    .select(selectRows(alarms, rows))
+    .onConflictDoUpdate({
+      target: alarms.id,
+      set: { isActive: sql`excluded.is_active`, data: sql`excluded.data` },
+    });
 }
 
 export async function deleteAlarms(transaction: Transaction, alarmIds: string[]): Promise<void> {

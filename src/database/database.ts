@@ -14,6 +14,8 @@ export interface Database {
   runTransaction: <Result>(
     callback: (transaction: Transaction) => Promise<Result>,
   ) => Promise<Result>;
+  /** For reads only. It is as isolated as a transaction, without the calls for BEGIN and COMMIT. */
+  runQuery: Database['runTransaction'];
   /** Waits for the queued transactions. Later ones are rejected. */
   close: () => Promise<void>;
 }
@@ -40,6 +42,7 @@ export async function openDatabase(driver: SqliteDriver, directory: string): Pro
   const mutex = new Mutex();
   return {
     runTransaction: callback => mutex.runExclusive(() => client.transaction(callback)),
+    runQuery: callback => mutex.runExclusive(() => callback(client)),
     close: () => mutex.runExclusive(connection.close),
   };
 }

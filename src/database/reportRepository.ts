@@ -3,7 +3,7 @@ import type { ReportFilter } from '../networking/api';
 import type { Report, StatusCounts } from '../networking/generated/api';
 import type { Transaction } from './database';
 import { outbox, reports } from './schema';
-import { splitIntoBatches } from './statements';
+import { selectRows } from './statements';
 
 type ReportRow = typeof reports.$inferSelect;
 
@@ -95,20 +95,18 @@ export async function writeReports(transaction: Transaction, items: Report[]): P
     const { id, systemId, status, type } = data;
     return { id, systemId, status, type, createdAt: Date.parse(data.createdAt), data };
   });
-  for (const batch of splitIntoBatches(rows)) {
-    await transaction
-      .insert(reports)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: reports.id,
-        set: {
-          status: sql`excluded.status`,
-          type: sql`excluded.type`,
-          createdAt: sql`excluded.created_at`,
-          data: sql`excluded.data`,
-        },
-      });
-  }
+  await transaction
+    .insert(reports)
+    .select(selectRows(reports, rows))
+    .onConflictDoUpdate({
+      target: reports.id,
+      set: {
+        status: sql`excluded.status`,
+        type: sql`excluded.type`,
+        createdAt: sql`excluded.created_at`,
+        data: sql`excluded.data`,
+      },
+    });
 }
 
 export async function recordFirstEdit(

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from './database';
 import { responses } from './schema';
-import { splitIntoBatches } from './statements';
+import { selectRows } from './statements';
 
 export type ResponseRow = typeof responses.$inferSelect;
 
@@ -20,13 +20,11 @@ export async function readResponse<Data>(
 }
 
 export async function writeResponses(transaction: Transaction, rows: ResponseRow[]): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) {
-    await transaction
-      .insert(responses)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: responses.key,
-        set: { data: sql`excluded.data`, refreshedAt: sql`excluded.refreshed_at` },
-      });
-  }
+  await transaction
+    .insert(responses)
+    .select(selectRows(responses, rows))
+    .onConflictDoUpdate({
+      target: responses.key,
+      set: { data: sql`excluded.data`, refreshedAt: sql`excluded.refreshed_at` },
+    });
 }

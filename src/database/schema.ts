@@ -29,7 +29,8 @@ export const reports = sqliteTable(
   },
   table => [
     index('reports_created_index').on(table.createdAt),
-    index('reports_status_index').on(table.status, table.createdAt),
+    // Covers the status counts, which would otherwise read every row.
+    index('reports_status_index').on(table.status, table.createdAt, table.id, table.type),
     index('reports_system_index').on(table.systemId, table.createdAt),
   ],
 );

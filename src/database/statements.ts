@@ -1,14 +1,18 @@
-import { sql, type Column } from 'drizzle-orm';
+import { getTableColumns, sql, type Column, type Table } from 'drizzle-orm';
 
-/** Keeps a multi-row insert below SQLite's limit of 32,766 parameters. */
-const MAX_INSERT_ROW_COUNT = 500;
-
-export function splitIntoBatches<Row>(rows: Row[]): Row[][] {
-  const batches: Row[][] = [];
-  for (let index = 0; index < rows.length; index += MAX_INSERT_ROW_COUNT) {
-    batches.push(rows.slice(index, index + MAX_INSERT_ROW_COUNT));
-  }
-  return batches;
+/**
+ * The source of an `insert(table).select(…)`, with one parameter for any number of rows. Drizzle's
+ * `values` builds SQL for each value, which is slow without a JIT. An omitted value is null.
+ */
+export function selectRows<RowTable extends Table>(
+  table: RowTable,
+  rows: RowTable['$inferInsert'][],
+) {
+  const fields = Object.entries(getTableColumns(table)).map(([name, { dataType }]) =>
+    dataType === 'json' ? sql`value -> ${name}` : sql`value ->> ${name}`,
+  );
+  // Without a `where`, SQLite parses a following `on conflict` as a join constraint.
+  return sql`select ${sql.join(fields, sql`, `)} from json_each(${JSON.stringify(rows)}) where true`;
 }
 
 /** Like `inArray`, but binds one parameter for any number of values. */

@@ -21,7 +21,7 @@ export function useDatabaseQuery<Data>(
   const resourceQueryKey = getStoredQueryKey(key);
   return useQuery({
     queryKey: [...resourceQueryKey, rowLimit],
-    queryFn: () => database.runTransaction(transaction => readData(transaction, rowLimit)),
+    queryFn: () => database.runQuery(transaction => readData(transaction, rowLimit)),
     enabled: query => isFocused || query.state.data === undefined,
     staleTime: Infinity,
     gcTime: rowLimit > MAX_CACHED_ROW_LIMIT ? 0 : undefined,
