@@ -16,7 +16,7 @@ export interface StackAddresses {
 }
 
 /** Starts one server on a temporary database, and serves a production build of the preview. */
-async function startStack() {
+export async function startStack() {
   assertServerPackages();
   getChromiumOptions();
   const databaseName = `doseline_e2e_${randomBytes(6).toString('hex')}`;
@@ -46,18 +46,19 @@ async function startStack() {
       }),
     ]);
     const addresses: StackAddresses = { serverUrl, previewUrl, databaseUrl };
-    process.env.E2E_STACK = JSON.stringify(addresses);
+    return { addresses, stopStack };
   } catch (error) {
     await stopStack();
     throw error;
   }
-  return stopStack;
 }
 
-export default function runGlobalSetup() {
-  return startStack().catch((error: Error) => {
+export default async function runGlobalSetup() {
+  const { addresses, stopStack } = await startStack().catch((error: Error) => {
     // The message names the fix, and a stack trace would bury it.
     error.stack = error.message;
     throw error;
   });
+  process.env.E2E_STACK = JSON.stringify(addresses);
+  return stopStack;
 }

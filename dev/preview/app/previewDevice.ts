@@ -6,6 +6,7 @@ import { createFakeSqlite } from '../../fakes/fakeSqlite';
 import type { Launch } from '../../fakes/launch';
 import type { Preview } from '../preview';
 import { createPdfView } from './pdfView';
+import { createTimedSqlite } from './timedSqlite';
 import { createViewfinder } from './viewfinder';
 
 /** An `Image` with this URI reports an error without a request. */
@@ -29,6 +30,6 @@ export function createPreviewDevice(launch: Launch, preview: Preview): Device {
     ...createFakeCameraViews(launch, createViewfinder(preview)),
     PdfView: createPdfView(disk),
     fileSystem: { ...device.fileSystem, getFileUri },
-    sqlite: createFakeSqlite(launch, { locateFile: () => sqliteWasmUrl }),
+    sqlite: createTimedSqlite(createFakeSqlite(launch, { locateFile: () => sqliteWasmUrl })),
   };
 }
