@@ -5,6 +5,10 @@ const RESERVED_BYTES = 20_000_000;
 
 export class StorageFullError extends Error {}
 
+export async function hasFile(fileSystem: FileSystem, path: string): Promise<boolean> {
+  return (await fileSystem.getFileSize(path)) !== null;
+}
+
 export async function assertFreeSpace(
   fileSystem: FileSystem,
   requiredBytes: number,

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { SensorState, SensorType } from '../../device/biometrics';
-import type { Lifecycle } from '../../device/lifecycle';
 import { createSingleFlight } from '../../utils/singleFlight';
+import { waitForCondition } from '../../utils/waitForCondition';
 import type { Services } from '../services';
 import type { SignInFailure } from '../session/signIn';
 import { checkSensor } from './sensor';
@@ -14,16 +14,6 @@ interface AccessState {
   signInFailure: SignInFailure | null;
   /** Set while the one-time offer of biometric sign-in is open. */
   offeredSensorType: SensorType | null;
-}
-
-function waitForForeground(lifecycle: Lifecycle): Promise<void> {
-  if (lifecycle.isInForeground()) return Promise.resolve();
-  return new Promise(resolve => {
-    const unsubscribe = lifecycle.subscribe(() => {
-      unsubscribe();
-      resolve();
-    });
-  });
 }
 
 export type AccessController = ReturnType<typeof createAccessController>;
@@ -71,7 +61,7 @@ export function createAccessController(services: Services) {
   }
 
   const unlockSession = createSingleFlight(async () => {
-    await waitForForeground(device.lifecycle);
+    await waitForCondition(device.lifecycle.subscribe, device.lifecycle.isInForeground);
     const sensorType = await findUnlockingSensor();
     store.setState({ lockStatus: 'checking', sensorType, signInFailure: null });
     const result = sensorType ? await device.biometrics.showPrompt('Unlock Doseline') : 'failed';

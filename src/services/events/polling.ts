@@ -1,3 +1,4 @@
+import { getBackoffDelayMs } from '../../utils/backoff';
 import { waitForDelay } from '../../utils/delay';
 import { listEnabledCategories } from '../preferences';
 import type { SessionContext } from '../session/sessionContext';
@@ -13,7 +14,7 @@ type FeedReader = (waitSeconds: number, signal: AbortSignal) => Promise<boolean>
 
 /** Half of the delay is random, so that phones do not all return at once after an outage. */
 export function getRetryDelayMs(failureCount: number): number {
-  const limitMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+  const limitMs = getBackoffDelayMs(failureCount, MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
   return (limitMs * (1 + Math.random())) / 2;
 }
 

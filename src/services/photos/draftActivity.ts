@@ -17,7 +17,7 @@ export type DraftFailure =
   | { type: 'skippedFiles'; count: number }
   | { type: ActivityType | 'edit' | 'storageFull' | 'undecodable' };
 
-export interface DraftState {
+interface DraftState {
   activity: DraftActivity | null;
   failure: DraftFailure | null;
 }

@@ -2,9 +2,10 @@ import { listEntries } from '../../database/outboxRepository';
 import { listReportIds } from '../../database/reportRepository';
 import type { FileSystem } from '../../device/fileSystem';
 import type { PhotoIdentity } from '../../networking/api';
-import { ApiError, ConnectionError } from '../../networking/errors';
+import { ApiError } from '../../networking/errors';
 import type { PhotoSize } from '../../networking/generated/api';
-import { assertFreeSpace, StorageFullError } from '../../utils/files';
+import { assertFreeSpace, hasFile, StorageFullError } from '../../utils/files';
+import { assertOnline } from '../session/connection';
 import type { SessionContext } from '../session/sessionContext';
 import type { UserDirectories } from '../session/userDirectories';
 import { listDraftPhotos } from './draftRecords';
@@ -28,7 +29,7 @@ export function getPhotoPaths(directories: UserDirectories, { id, reportId }: Ph
 
 async function findStoredPath(fileSystem: FileSystem, paths: string[]): Promise<string | null> {
   for (const path of paths) {
-    if ((await fileSystem.getFileSize(path)) !== null) return path;
+    if (await hasFile(fileSystem, path)) return path;
   }
   return null;
 }
@@ -58,11 +59,7 @@ export async function loadPhotoFile(
   const storedPath = await findStoredPath(fileSystem, [paths.draft, paths.queued, paths[size]]);
   if (storedPath) return storedPath;
   try {
-    if (!context.connection.isOnline()) {
-      throw new ConnectionError(
-        `${size} of photo "${photo.id}" is not stored, and the app is offline`,
-      );
-    }
+    assertOnline(context.connection, `the ${size} of photo "${photo.id}"`);
     return await downloadPhotoFile(context, photo, size);
   } catch (error) {
     // An original replaces a thumbnail only as a fallback, because decoding it costs far more.
@@ -80,17 +77,21 @@ export async function downloadThumbnails(
   const { fileSystem } = context.device;
   for (const photo of photos) {
     const destinationPath = getPhotoPaths(context.directories, photo).thumbnail;
-    if ((await fileSystem.getFileSize(destinationPath)) !== null) continue;
+    if (await hasFile(fileSystem, destinationPath)) continue;
     await downloadPhotoFile(context, photo, 'thumbnail').catch((error: unknown) => {
       if (!(error instanceof ApiError || error instanceof StorageFullError)) throw error;
     });
   }
 }
 
-async function deleteOtherEntries(fileSystem: FileSystem, directory: string, keptNames: string[]) {
-  const keptNameSet = new Set(keptNames);
+async function deleteOtherEntries(
+  fileSystem: FileSystem,
+  directory: string,
+  retainedNames: string[],
+) {
+  const retainedNameSet = new Set(retainedNames);
   for (const name of await fileSystem.listDirectory(directory)) {
-    if (!keptNameSet.has(name)) await fileSystem.deletePath(`${directory}/${name}`);
+    if (!retainedNameSet.has(name)) await fileSystem.deletePath(`${directory}/${name}`);
   }
 }
 

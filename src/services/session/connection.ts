@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Connectivity } from '../../device/connectivity';
+import { ConnectionError } from '../../networking/errors';
+import { getBackoffDelayMs } from '../../utils/backoff';
 import { createSingleFlight } from '../../utils/singleFlight';
 
 const MIN_PROBE_DELAY_MS = 1000;
@@ -16,6 +18,11 @@ export interface Connection {
   subscribeToReconnect: (onReconnect: () => void) => void;
 }
 
+/** Fails at once while offline, where a request for `subject` could take until its timeout. */
+export function assertOnline(connection: Connection, subject: string): void {
+  if (!connection.isOnline()) throw new ConnectionError(`cannot load ${subject} while offline`);
+}
+
 export function createConnection(
   connectivity: Connectivity,
   checkHealth: () => Promise<boolean>,
@@ -24,17 +31,18 @@ export function createConnection(
   const store = createStore(() => ({ isOnline: true }));
   let hasNetwork = true;
   let responseCount = 0;
-  let probeDelayMs = MIN_PROBE_DELAY_MS;
+  let retryIndex = 0;
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
 
   function setOnline(isOnline: boolean) {
     if (signal.aborted) return;
     clearTimeout(probeTimer);
     if (isOnline || !hasNetwork) {
-      probeDelayMs = MIN_PROBE_DELAY_MS;
+      retryIndex = 0;
     } else {
-      probeTimer = setTimeout(() => void probeServer(), probeDelayMs);
-      probeDelayMs = Math.min(probeDelayMs * 2, MAX_PROBE_DELAY_MS);
+      const delayMs = getBackoffDelayMs(retryIndex, MIN_PROBE_DELAY_MS, MAX_PROBE_DELAY_MS);
+      probeTimer = setTimeout(() => void probeServer(), delayMs);
+      retryIndex += 1;
     }
     if (isOnline !== store.getState().isOnline) store.setState({ isOnline });
   }

@@ -1,4 +1,5 @@
 import { defineSetting } from '../../database/settingsRepository';
+import { getBackoffDelayMs } from '../../utils/backoff';
 import { MINUTE_MS } from '../../utils/durations';
 import type { SessionContext } from '../session/sessionContext';
 import { runFullSync } from './fullSync';
@@ -21,7 +22,7 @@ export interface SyncScheduler {
 export function createSyncScheduler(context: SessionContext): SyncScheduler {
   const { clock, connection, database, signal, reportFailure } = context;
   let runningSync: Promise<boolean> | null = null;
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let retryIndex = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
 
@@ -35,12 +36,13 @@ export function createSyncScheduler(context: SessionContext): SyncScheduler {
       await saveNextSyncTime(0);
       await runFullSync(context);
       await saveNextSyncTime(clock.getTime() + SYNC_INTERVAL_MS);
-      retryDelayMs = MIN_RETRY_DELAY_MS;
+      retryIndex = 0;
       return true;
     } catch (error) {
       reportFailure(error);
-      if (!signal.aborted) retryTimer = setTimeout(() => void syncIfDue(), retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, SYNC_INTERVAL_MS);
+      const delayMs = getBackoffDelayMs(retryIndex, MIN_RETRY_DELAY_MS, SYNC_INTERVAL_MS);
+      if (!signal.aborted) retryTimer = setTimeout(() => void syncIfDue(), delayMs);
+      retryIndex += 1;
       return false;
     } finally {
       runningSync = null;
