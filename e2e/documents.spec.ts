@@ -1,8 +1,7 @@
 import { expect } from '@playwright/test';
 import { renderPdf } from '../dev/demo/documents/pdf';
 import { test } from './support/fixtures';
-
-const getButton = (app, name) => app.getByRole('button', { name, exact: true });
+import { getButton } from './support/locators';
 
 async function downloadManual({ app, phone, organization }) {
   const system = await organization.createSystem();

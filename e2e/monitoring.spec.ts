@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { HOUR_MS, MINUTE_MS } from '../src/utils/durations';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const GRAYED_TILE_COLOR = 'rgb(230, 235, 237)';
 
@@ -12,7 +13,7 @@ async function openMonitoring({ app, phone, organization }, readings) {
   }
   await phone.signIn(await organization.createUser());
   await app.getByRole('tab', { name: 'Monitoring' }).click();
-  const tile = app.getByRole('button', { name: /^pH, \d/ });
+  const tile = getButton(app, /^pH, \d/);
   await expect(tile).toBeVisible();
   return tile;
 }

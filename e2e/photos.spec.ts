@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { test as base } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const test = base.extend({
   /** An open service report without photos, shown on a technician's phone. */
@@ -24,8 +25,6 @@ const test = base.extend({
     });
   },
 });
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 async function openCamera(app, page) {
   await getButton(app, 'Add photo').click();

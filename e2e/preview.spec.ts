@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 test.use({ viewport: { width: 1280, height: 920 } });
 
@@ -25,5 +26,5 @@ test('keeps the session and stored data when the page reloads offline', async ({
 test('shows Sign-in after a reinstall from the control panel', async ({ page, app }) => {
   await page.getByRole('button', { name: 'Reinstall' }).click();
 
-  await expect(app.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+  await expect(getButton(app, 'Sign in')).toBeVisible();
 });

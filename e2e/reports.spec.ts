@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test as base } from './support/fixtures';
+import { getButton } from './support/locators';
 import { createPhoneControls } from './support/phoneControls';
 
 const test = base.extend({
@@ -16,7 +17,6 @@ const test = base.extend({
   },
 });
 
-const getButton = (app, name) => app.getByRole('button', { name, exact: true });
 const getFindingsField = app => app.getByRole('textbox', { name: 'Findings' });
 
 async function openReport(phone, user) {

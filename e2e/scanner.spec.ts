@@ -1,12 +1,13 @@
 import { expect } from '@playwright/test';
 import { decodePdfQrCode } from '../server/src/testing/pdfReader';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const CAMERA_PROMPT = 'Allow Doseline to take pictures?';
 
 async function openScanner(app, page) {
-  await app.getByRole('button', { name: /^Scan/ }).click();
-  await page.getByRole('button', { name: 'Allow', exact: true }).click();
+  await getButton(app, /^Scan/).click();
+  await getButton(page, 'Allow').click();
 }
 
 test('acceptance check 4: scanning asks for the camera, then opens the system', async ({
@@ -19,9 +20,9 @@ test('acceptance check 4: scanning asks for the camera, then opens the system', 
   await phone.signIn(await organization.createUser());
   await phone.setState({ qrPayload: `sys:${system.id}` });
 
-  await app.getByRole('button', { name: /^Scan/ }).click();
+  await getButton(app, /^Scan/).click();
   await expect(page.getByText(CAMERA_PROMPT)).toBeVisible();
-  await page.getByRole('button', { name: 'Allow', exact: true }).click();
+  await getButton(page, 'Allow').click();
 
   await expect(app.getByText(system.serialNumber)).toBeVisible();
   await app.getByRole('button', { name: 'Back' }).click();
@@ -81,7 +82,7 @@ test('the QR code on a shared datasheet opens its system', async ({
   await organization.createSystem();
   await organization.createSystem({ name: 'Spa pool', serialNumber: 'DS-SPA' });
   await phone.signIn(await organization.createUser());
-  await app.getByRole('button', { name: /^Spa pool,/ }).click();
+  await getButton(app, /^Spa pool,/).click();
   await app.getByRole('button', { name: 'System menu' }).click();
   await app.getByRole('button', { name: 'Share datasheet' }).click();
   const shareSheet = page.getByRole('dialog', { name: 'Share' });

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 
-const getSignInButton = app => app.getByRole('button', { name: 'Sign in', exact: true });
+const getSignInButton = app => getButton(app, 'Sign in');
 const getHomeTab = app => app.getByRole('tab', { name: 'Systems' });
 
 test('acceptance check 1: a fresh install shows Sign-in and no permission prompt', async ({

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const LIGHT_TEXT_COLOR = 'rgb(15, 28, 34)';
 const DARK_TEXT_COLOR = 'rgb(242, 247, 248)';
@@ -36,7 +37,7 @@ test('acceptance check 12: signing out removes local data and downloads, and the
   await app.getByText('Main pool').click();
   await app.getByRole('tab', { name: 'Documents' }).click();
   await app.getByText('Operating manual').click();
-  await app.getByRole('button', { name: 'Download', exact: true }).click();
+  await getButton(app, 'Download').click();
   await expect
     .poll(listFilePaths)
     .toContainEqual(expect.stringMatching(/^(?!.*\/cache\/).*\.pdf$/));
@@ -46,7 +47,7 @@ test('acceptance check 12: signing out removes local data and downloads, and the
   await app.getByRole('button', { name: 'Sign out' }).click();
   await app.getByRole('button', { name: 'Sign out now' }).click();
 
-  const signInButton = app.getByRole('button', { name: 'Sign in', exact: true });
+  const signInButton = getButton(app, 'Sign in');
   await expect(signInButton).toBeVisible();
   expect(await listFilePaths()).toEqual([]);
   expect(await phone.evaluate(({ getState }) => getState().keychainSecret)).toBeNull();
@@ -67,7 +68,7 @@ test('a dismissed notification offer does not return, and asks for no permission
   await phone.relaunchApp();
   await app.getByRole('tab', { name: 'Monitoring' }).click();
 
-  await expect(app.getByRole('button', { name: /^pH/ })).toBeVisible();
+  await expect(getButton(app, /^pH/)).toBeVisible();
   await expect(app.getByText('Get notified of alarms')).toBeHidden();
   expect(await phone.evaluate(({ prompts }) => prompts.permission.requests)).toEqual([]);
 });

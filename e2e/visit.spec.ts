@@ -1,18 +1,9 @@
 import { expect } from '@playwright/test';
+import { extractPdfText } from '../server/src/testing/pdfReader';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const FINDINGS = 'Vented the acid pump and replaced the foot valve.';
-
-async function readPdfText(bytes) {
-  const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  const document = await getDocument({ data: new Uint8Array(bytes) }).promise;
-  const { items } = await (await document.getPage(1)).getTextContent();
-  await document.destroy();
-  return items
-    .map(item => item.str)
-    .join(' ')
-    .replace(/\s+/g, ' ');
-}
 
 test('a service visit, from the alarm to the PDF with its values as found and as left', async ({
   app,
@@ -22,8 +13,8 @@ test('a service visit, from the alarm to the PDF with its values as found and as
 }) => {
   test.slow();
   const { platform, sendReading } = organization;
-  const pressButton = name => app.getByRole('button', { name, exact: true }).click();
-  const allowPermission = () => page.getByRole('button', { name: 'Allow', exact: true }).click();
+  const pressButton = name => getButton(app, name).click();
+  const allowPermission = () => getButton(page, 'Allow').click();
   const { pointId } = await organization.createSystem();
   await sendReading(pointId, 7.2, new Date(Date.now() - 300_000));
 
@@ -78,10 +69,7 @@ test('a service visit, from the alarm to the PDF with its values as found and as
   });
 
   await test.step('a viewer opens the PDF', async () => {
-    await phone.evaluate(({ terminateApp, reinstallApp }) => {
-      terminateApp();
-      reinstallApp();
-    });
+    await phone.evaluate(({ reinstallApp }) => reinstallApp());
     await phone.relaunchApp();
     await phone.signIn(await organization.createUser({ role: 'viewer' }));
     await app.getByRole('tab', { name: /^Reports/ }).click();
@@ -94,7 +82,7 @@ test('a service visit, from the alarm to the PDF with its values as found and as
     'GET',
     `/platform/documents/${report.pdfDocumentId}/file`,
   );
-  const pdfText = await readPdfText(await response.arrayBuffer());
+  const pdfText = await extractPdfText(Buffer.from(await response.arrayBuffer()));
   expect(pdfText).toMatch(/As found As left .*pH .*9\.10? Alarm 7\.30? OK 7\.25/i);
   expect(pdfText).toContain(FINDINGS);
 });

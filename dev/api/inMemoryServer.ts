@@ -8,6 +8,7 @@ import { rejectUnknownRoute } from './http';
 import { storeReading } from './readings';
 import { createCommonRoutes } from './routes/common';
 import { createDocumentRoutes } from './routes/documents';
+import { createEventRoutes } from './routes/events';
 import { createPhotoRoutes } from './routes/photos';
 import { createPlatformRoutes } from './routes/platform';
 import { createReportRoutes } from './routes/reports';
@@ -31,7 +32,8 @@ export function createInMemoryServer() {
     .route('/auth', createSignInRoutes(data))
     .route('/platform', createPlatformRoutes(data, eventLog))
     .use(requireSession(data))
-    .route('/', createSessionRoutes(data, eventLog))
+    .route('/', createSessionRoutes(data))
+    .route('/', createEventRoutes(data, eventLog))
     .route('/', createCommonRoutes(data))
     .route('/', createSystemRoutes(data))
     .route('/', createDocumentRoutes(data))

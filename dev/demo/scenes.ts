@@ -14,7 +14,7 @@ export const SCENE_INDEXES = {
   flowCell: 4,
   injectionValve: 5,
 };
-export const SCENE_COUNT = Object.keys(SCENE_INDEXES).length;
+const SCENE_COUNT = Object.keys(SCENE_INDEXES).length;
 
 const SCENES_BY_INDEX = {
   [SCENE_INDEXES.pump]: drawPumpScene,

@@ -1,3 +1,5 @@
+import { waitForDelay } from '../../src/utils/delay';
+
 export function waitForever(): Promise<never> {
   return new Promise(() => {});
 }
@@ -14,10 +16,7 @@ export function rejectOnAbort<Value>(promise: Promise<Value>, signal: AbortSigna
   });
 }
 
-export async function waitForDuration(durationMs: number, signal: AbortSignal): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const elapsed = new Promise<void>(resolve => {
-    timer = setTimeout(resolve, durationMs);
-  });
-  await rejectOnAbort(elapsed, signal).finally(() => clearTimeout(timer));
+/** Like `waitForDelay`, but rejects when `signal` aborts. */
+export function waitForDuration(durationMs: number, signal: AbortSignal): Promise<void> {
+  return rejectOnAbort(waitForDelay(durationMs, signal), signal);
 }

@@ -1,13 +1,8 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { serve } from '@hono/node-server';
 import { Client } from 'pg';
-import { createInMemoryServer } from '../../dev/api/inMemoryServer';
 import { DEMO_LOGINS, type DemoApiKeys, type DemoLogin } from '../../dev/demo/logins';
 import { seedDemoData } from '../../dev/demo/seed';
 import { signIn } from '../../dev/demo/signIn';
-import { LOOPBACK_HOST } from '../../dev/scripts/environment';
-import { getLoopbackUrl } from '../../dev/scripts/ports';
+import { startInMemoryApi } from '../../dev/scripts/inMemoryApi';
 import { test as base } from '../support/serverFixtures';
 import { createContractClient } from './client';
 
@@ -30,11 +25,8 @@ const inMemoryServerTest = base.extend<ClientFixtures, ServerFixtures>({
   demoServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, use) => {
-      const { fetch, data } = createInMemoryServer();
-      const listener = serve({ fetch, hostname: LOOPBACK_HOST, port: 0 });
-      await once(listener, 'listening');
-      const { port } = listener.address() as AddressInfo;
-      await use({ url: getLoopbackUrl(port), apiKeys: data.apiKeys });
+      const { url, apiKeys, listener } = await startInMemoryApi();
+      await use({ url, apiKeys });
       listener.close();
     },
     { scope: 'worker' },

@@ -3,6 +3,7 @@ import type { FaultRule } from '../../dev/fakes/networkFaults';
 import type { Phone } from '../../dev/fakes/phone';
 import type { PhoneState } from '../../dev/fakes/phoneState';
 import type { Credentials } from '../../dev/fakes/scriptedPhone';
+import { getButton } from './locators';
 
 export type PhoneControls = ReturnType<typeof createPhoneControls>;
 
@@ -37,7 +38,7 @@ export function createPhoneControls(page: Page) {
 
   /** `dismissOffer` must be false when the fingerprint offer should stay, or will not appear. */
   async function signIn(credentials: Credentials, { dismissOffer = true } = {}): Promise<void> {
-    await app.getByRole('button', { name: 'Sign in', exact: true }).click();
+    await getButton(app, 'Sign in').click();
     await submitCredentials(credentials);
     if (!dismissOffer) return;
     const dismissButton = app.getByRole('dialog').getByRole('button', { name: 'Not now' });

@@ -5,7 +5,7 @@ import { rejectViewer, type SessionEnvironment } from '../authentication';
 import type { InMemoryData } from '../data';
 import { findById, paginateRows } from '../http';
 import { findSensorValue } from '../measurements';
-import { computeReadingSeries } from '../readings';
+import { computeReadingSeries } from '../readingSeries';
 import type { Tenant } from '../tenant';
 
 const SYNCED_FINISHED_REPORT_COUNT = 3;

@@ -22,7 +22,7 @@ export interface Drawing {
   labels: [text: string, x: number, y: number][];
 }
 
-export interface PdfContent {
+interface PdfContent {
   title: string;
   subtitle: string;
   pages: Block[][];

@@ -17,7 +17,7 @@ export const STEEL_COLOR = '#b4bdc2';
 export const DARK_COLOR = '#1d262b';
 export const HOUSING_COLOR = '#12736d';
 export const ACID_COLOR = '#ea7a1e';
-export const HOSE_COLOR = '#e9e6d2';
+const HOSE_COLOR = '#e9e6d2';
 
 export function drawTiledWall(color: string): string {
   const tileShades = ['#ffffff1c', '#ffffff30', '#ffffff0c', '#ffffff24', '#ffffff14'];

@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { SCENE_COUNT } from '../../demo/scenes';
+import { SCENE_INDEXES } from '../../demo/scenes';
 import type { NamedFile, Phone } from '../../fakes/phone';
 import { captureScene, getSceneUrl } from '../canvasImaging';
 import { SystemSheet } from './SystemSheet';
-
-const SCENE_INDEXES = Array.from({ length: SCENE_COUNT }, (_, index) => index);
 
 async function readScene(sceneIndex: number): Promise<NamedFile> {
   return { name: `IMG_${sceneIndex}.jpg`, bytes: await captureScene(sceneIndex) };
@@ -32,7 +30,7 @@ export function PhotoPickerSheet({ phone, maxCount }: { phone: Phone; maxCount: 
   return (
     <SystemSheet title="Select photos" onClose={() => submitFiles([])}>
       <div className="photo-grid">
-        {SCENE_INDEXES.map(index => (
+        {Object.values(SCENE_INDEXES).map(index => (
           <label key={index}>
             <img src={getSceneUrl(index)} alt={`Photo ${index + 1}`} />
             <input
