@@ -54,5 +54,5 @@ export function NotificationOffer() {
 const styles = StyleSheet.create({
   card: { paddingTop: 0 },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

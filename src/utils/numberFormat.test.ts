@@ -61,5 +61,5 @@ it.each([
   [4_200_000, '4.2', 'MB'],
   [100_000_000, '100', 'MB'],
 ])('formats %i bytes as %s %s', (sizeBytes, size, unit) => {
-  expect(formatFileSize(sizeBytes)).toBe(`${localizeNumber(size)} ${unit}`);
+  expect(formatFileSize(sizeBytes)).toBe(`${localizeNumber(size)}\u00A0${unit}`);
 });

@@ -87,5 +87,5 @@ export function formatFileSize(sizeBytes: number): string {
     unitIndex++;
   }
   const decimalPlaces = unitIndex >= 2 && size < 10 ? 1 : 0;
-  return `${formatNumber(size, decimalPlaces)} ${FILE_SIZE_UNITS[unitIndex]}`;
+  return `${formatNumber(size, decimalPlaces)}\u00A0${FILE_SIZE_UNITS[unitIndex]}`;
 }

@@ -59,5 +59,5 @@ export function AddPhotoButton({ report }: { report: LocalReport }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

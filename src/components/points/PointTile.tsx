@@ -20,6 +20,9 @@ export const PointTile = memo(function PointTile(point: PointDisplay) {
   const { colors } = useTheme();
   const isNarrowWindow = useIsNarrowWindow();
   const tileColors = getTileColors(point.tone, 'surface');
+  const statusIcon = point.status && (
+    <Icon name={STATUS_APPEARANCE[point.status].icon} size={14} color={point.tone} />
+  );
   return (
     <Card
       aria-label={point.accessibleName}
@@ -28,12 +31,11 @@ export const PointTile = memo(function PointTile(point: PointDisplay) {
       }
       style={[styles.tile, { backgroundColor: colors[tileColors.background] }]}>
       <View style={styles.nameRow}>
-        <ThemedText variant="captionMedium" color={tileColors.label} style={styles.name}>
+        <ThemedText variant="captionMedium" color={tileColors.label} style={styles.expanded}>
           {point.name}
         </ThemedText>
-        {point.status && (
-          <Icon name={STATUS_APPEARANCE[point.status].icon} size={14} color={point.tone} />
-        )}
+        {/* Beside the icon, a narrow tile would break a name such as "Temperature". */}
+        {!isNarrowWindow && statusIcon}
       </View>
       <ValueWithUnit
         valueText={point.valueText}
@@ -42,13 +44,16 @@ export const PointTile = memo(function PointTile(point: PointDisplay) {
         color={tileColors.value}
       />
       <View style={styles.footer}>
-        {point.note === null ? (
-          <LimitGauge point={point} />
-        ) : (
-          <ThemedText variant="caption" color={tileColors.label}>
-            {point.note}
-          </ThemedText>
-        )}
+        <View style={styles.expanded}>
+          {point.note === null ? (
+            <LimitGauge point={point} />
+          ) : (
+            <ThemedText variant="caption" color={tileColors.label}>
+              {point.note}
+            </ThemedText>
+          )}
+        </View>
+        {isNarrowWindow && statusIcon}
       </View>
     </Card>
   );
@@ -62,6 +67,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   nameRow: { flexGrow: 1, flexDirection: 'row', gap: SPACING.xs },
-  name: { flex: 1 },
-  footer: { minHeight: 17, justifyContent: 'center' },
+  expanded: { flex: 1 },
+  footer: { minHeight: 17, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -6,6 +6,7 @@ import { QueryNotice } from '../../components/QueryNotice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { ThemedText } from '../../components/ThemedText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useReadingSeries } from '../../hooks/useSystems';
 import type { ChartRange, MeasuringPoint } from '../../networking/generated/api';
 import type { StatusTone } from '../../theme/colors';
@@ -34,6 +35,7 @@ interface ChartCardProps {
 }
 
 export function ChartCard({ point, latestTone, nowMs }: ChartCardProps) {
+  const isNarrowWindow = useIsNarrowWindow();
   const [range, setRange] = useState<ChartRange>('24h');
   const {
     state,
@@ -85,9 +87,9 @@ export function ChartCard({ point, latestTone, nowMs }: ChartCardProps) {
           </ThemedText>
         )}
         <View style={styles.statistics}>
-          <CompactTile name="Minimum" valueText={statistics.minimum} />
-          <CompactTile name="Average" valueText={statistics.average} />
-          <CompactTile name="Maximum" valueText={statistics.maximum} />
+          <CompactTile name={isNarrowWindow ? 'Min' : 'Minimum'} valueText={statistics.minimum} />
+          <CompactTile name={isNarrowWindow ? 'Avg' : 'Average'} valueText={statistics.average} />
+          <CompactTile name={isNarrowWindow ? 'Max' : 'Maximum'} valueText={statistics.maximum} />
         </View>
       </Card>
     </>

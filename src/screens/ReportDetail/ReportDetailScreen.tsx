@@ -104,7 +104,7 @@ function ReportSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1 },
+  action: { flexGrow: 2, flexShrink: 1 },
   error: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   skeleton: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 });

@@ -78,8 +78,8 @@ export function LiveScanner({ access, searchButton }: LiveScannerProps) {
         ]}>
         <View style={styles.instructions}>
           {hasHint && (
-            <ThemedText isCentered>
-              {'Point the camera at the QR code\non the system’s label'}
+            <ThemedText isCentered style={styles.hint}>
+              Point the camera at the QR code on the system’s label
             </ThemedText>
           )}
           {searchButton}
@@ -99,5 +99,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.lg,
   },
+  hint: { maxWidth: 240 },
   instructions: { alignItems: 'center', gap: SPACING.xl, paddingTop: SPACING.md },
 });
