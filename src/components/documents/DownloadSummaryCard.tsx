@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDownloadActions } from '../../hooks/useDocuments';
 import { useSession } from '../../hooks/useSession';
 import type { SystemDocument } from '../../networking/generated/api';
@@ -21,6 +22,7 @@ export function DownloadSummaryCard({ documents }: { documents: SystemDocument[]
   const { startDownloads, removeDownloads } = useDownloadActions();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { action, targets, ...text } = summarizeDownloads(documents, downloads);
+  useAnnouncement(action === 'retry' ? text.title : null);
 
   // A tap turns the button into its opposite, which the second tap of a double tap would press.
   const [isDebouncing, setIsDebouncing] = useState(false);

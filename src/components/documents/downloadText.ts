@@ -19,7 +19,7 @@ export function describeDownload({ status, progress, isReplacement }: Download):
   const textsByStatus: Record<typeof status, StatusText> = {
     queued: { text: 'Waiting to download', tone: 'neutral' },
     downloading: { text: `Downloading ${formatProgress(progress)}`, tone: 'primary' },
-    offline: { text: 'Waiting for connection', tone: 'warning' },
+    offline: { text: 'Waiting for connection', tone: 'neutral' },
     storageFull: { text: 'Not enough storage', tone: 'alarm' },
     failed: { text: 'Download failed', tone: 'alarm' },
   };

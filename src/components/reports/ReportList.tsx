@@ -39,8 +39,8 @@ export function ReportList({ systemId }: { systemId?: string }) {
   );
   return (
     <>
-      <ReportFilterChips filter={selection} statusCounts={statusCounts} onChange={setSelection} />
       {systemId === undefined && <OfflineNotice query={query} />}
+      <ReportFilterChips filter={selection} statusCounts={statusCounts} onChange={setSelection} />
       <QueryContent query={query} subject="the reports" skeleton={skeleton}>
         {data => (
           <ReportRows
@@ -99,7 +99,7 @@ function ListFooter({ isTruncated, isLoading }: { isTruncated: boolean; isLoadin
     return (
       <Notice
         icon="cloud"
-        message={isOnline ? 'Older reports could not be loaded' : 'Older reports need a connection'}
+        message={isOnline ? 'Could not load older reports' : 'Older reports need a connection'}
         action={isOnline ? { label: 'Retry', onPress: refreshScreen } : undefined}
       />
     );
@@ -118,12 +118,14 @@ function NoReports({
   isOutdated,
   onClearFilter,
 }: Omit<ReportRowsProps, 'data' | 'onEndReached'>) {
+  const { refreshScreen, isRefreshing } = useScreenRefresh();
   if (!filter.status && !filter.type) {
     return (
       <EmptyState
         icon="clipboard-list"
         title="No reports yet"
-        message="Reports appear here when the office assigns one, or a technician starts one from a system."
+        message="Your organisation assigns them, or a technician starts one from a system."
+        action={{ label: 'Check again', onPress: refreshScreen, isBusy: isRefreshing }}
       />
     );
   }

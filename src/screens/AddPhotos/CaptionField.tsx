@@ -80,11 +80,9 @@ const createStyles = ({ colors, spacing, radius }: Theme) =>
       paddingHorizontal: spacing.lg,
     },
     input: {
-      minHeight: 0,
-      maxHeight: MAX_LINE_COUNT * TYPOGRAPHY.body.lineHeight,
+      maxHeight: MAX_LINE_COUNT * TYPOGRAPHY.body.lineHeight + spacing.md,
       marginTop: 2,
-      marginBottom: spacing.md,
-      paddingVertical: 0,
+      paddingTop: 0,
       borderWidth: 0,
       outlineWidth: 0,
     },

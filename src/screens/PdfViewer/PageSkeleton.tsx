@@ -35,7 +35,6 @@ const createStyles = ({ colors, spacing, radius }: Theme) =>
   StyleSheet.create({
     page: {
       flex: 1,
-      maxHeight: 500,
       marginHorizontal: spacing.lg,
       marginBottom: spacing.lg,
       padding: spacing.xxl,

@@ -29,7 +29,7 @@ const FAILURE_STATES: Record<FailureReason, EmptyStateProps> = {
     icon: 'triangle-exclamation',
     tone: 'warning',
     title: 'Could not load this PDF',
-    message: 'The file did not arrive. Try again in a moment.',
+    message: 'Try again in a moment.',
   },
   passwordProtected: {
     icon: 'lock',
