@@ -1,3 +1,4 @@
+import { BRAND_COLORS } from './brand';
 import { THEMES } from './theme';
 
 const MIN_TEXT_CONTRAST = 4.5;
@@ -6,7 +7,9 @@ const TEXT_PAIRS = [
   ...['onSurface', 'onSurfaceVariant', ...TONES].flatMap(foreground =>
     ['background', 'surface', 'surfaceVariant'].map(background => [foreground, background]),
   ),
-  ...TONES.map(tone => [tone, `${tone}Container`]),
+  ...TONES.flatMap(tone =>
+    [tone, 'onSurface', 'onSurfaceVariant'].map(foreground => [foreground, `${tone}Container`]),
+  ),
   ['onPrimary', 'primary'],
   ['onInverseSurface', 'inverseSurface'],
   ['onGradient', 'gradientAlarmInset'],
@@ -36,4 +39,22 @@ describe.each(Object.values(THEMES))('$colorScheme theme', ({ colors, gradients 
   it.each(Object.values(gradients).flat())('has WCAG AA contrast on gradient stop %s', stop => {
     expect(getContrastRatio(colors.onGradient, stop)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
+});
+
+it.each([THEMES.light.colors.onGradient, BRAND_COLORS.secondaryText])(
+  'has WCAG AA contrast for %s on the brand background',
+  foreground => {
+    const ratio = getContrastRatio(foreground, BRAND_COLORS.background);
+
+    expect(ratio).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  },
+);
+
+it('has WCAG AA contrast on the black scrim over a white camera image', () => {
+  const { onSurface, scrim } = THEMES.dark.colors;
+  const channel = (255 - parseInt(scrim.slice(7), 16)).toString(16).padStart(2, '0');
+
+  const ratio = getContrastRatio(onSurface, `#${channel.repeat(3)}`);
+
+  expect(ratio).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
 });
