@@ -51,4 +51,7 @@ test('a burst and its review', async ({ app, page, phone, captureState }) => {
   await pressButton(app, 'Back');
   await pressButton(app, 'Close');
   await captureState('discard-confirmation', 'Keep for later');
+
+  await pressButton(app, 'Keep for later');
+  await captureState('kept-for-later', getButton(app, 'Review'));
 });

@@ -17,7 +17,7 @@ test('a first sign-in', async ({ app, phone, captureState }) => {
 
   await pressButton(app, 'Sign in');
   await phone.hostedPage.getByLabel('Email').waitFor();
-  await phone.evaluate(({ prompts }) => prompts.browser.dismiss());
+  await phone.evaluate(({ prompts }) => prompts.browser.dismissRequests());
   await phone.setState({ isInForeground: true });
   await captureState('in-progress', 'Signing in…');
 

@@ -10,7 +10,7 @@ test('the fingerprint lock', async ({ app, page, phone, captureState }) => {
   await captureState('fingerprint-prompt', getButton(page, 'Touch the sensor'));
 
   // A dismissed prompt never answers, so the screen stays in its first state.
-  await phone.evaluate(({ prompts }) => prompts.finger.dismiss());
+  await phone.evaluate(({ prompts }) => prompts.fingerprint.dismissRequests());
   await captureState('checking', app.getByRole('img', { name: 'Doseline' }));
 
   await phone.relaunchApp();

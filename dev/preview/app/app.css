@@ -21,6 +21,12 @@ textarea {
   outline: 0;
 }
 
+/* As on a phone, a Text shrinks only when its style says so, and then even below its longest word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+}
+
 /* A multiline TextInput grows with its text, as on a phone. */
 textarea {
   field-sizing: content;

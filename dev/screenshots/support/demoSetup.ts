@@ -1,4 +1,4 @@
-import type { StackAddresses } from '../../../e2e/support/globalSetup';
+import type { StackAddresses } from '../../../e2e/support/stack';
 import { seedDemoData } from '../../demo/seed';
 import { startSimulator } from '../../demo/simulator';
 import { createCliRunner } from '../../scripts/apiServer';
@@ -9,5 +9,5 @@ export default async function startDemo() {
   const { serverUrl, databaseUrl } = JSON.parse(process.env.E2E_STACK ?? '') as StackAddresses;
   const runCli = createCliRunner(createProcessGroup(), databaseUrl);
   const apiKeys = await seedDemoData({ serverUrl, runCli });
-  return startSimulator({ serverUrl, apiKeys }).stop;
+  return startSimulator({ serverUrl, apiKeys }).stopSimulator;
 }
