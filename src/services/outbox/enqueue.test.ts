@@ -1,13 +1,10 @@
+import { exhaustRetries, queuePhoto, readOutbox } from '../../../dev/testing/outbox';
+import { findServerReport } from '../../../dev/testing/serverReports';
 import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
-import { queuePhoto, readOutbox, readStoredReport } from '../../../dev/testing/storedData';
+import { readStoredReport } from '../../../dev/testing/storedData';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 
 const NEW_REPORT = { system: { id: 'S-100', name: 'Main pool' }, type: 'service', title: 'Visit' };
-
-const findReport = (server, id) => server.data.reports.find(report => report.id === id);
-
-async function exhaustRetries(session) {
-  for (let attempt = 0; attempt < 4; attempt += 1) await session.outbox.sendNow();
-}
 
 async function removeFirstPhoto(session) {
   const [photo] = (await readStoredReport(session, 'R-1')).photos;
@@ -17,7 +14,7 @@ async function removeFirstPhoto(session) {
 describe('a newer write', () => {
   it('replaces a failed change to the same checklist item', async () => {
     const { phone, server, session } = await startSyncedServices();
-    const [{ label }] = findReport(server, 'R-1').checklist;
+    const [{ label }] = findServerReport(server, 'R-1').checklist;
     phone.network.injectFault({ method: 'PATCH', fault: 'lostResponse', count: 4 });
     await session.reportEditor.setChecklistItem('R-1', { label, done: true });
     await exhaustRetries(session);
@@ -25,7 +22,7 @@ describe('a newer write', () => {
     await session.reportEditor.setChecklistItem('R-1', { label, done: false });
     await session.outbox.sendNow();
 
-    expect(findReport(server, 'R-1').checklist[0].done).toBe(false);
+    expect(findServerReport(server, 'R-1').checklist[0].done).toBe(false);
     expect(await readOutbox(session)).toEqual([]);
   });
 
@@ -43,13 +40,53 @@ describe('a newer write', () => {
 
   it('is not sent when it removes a photo that the server rejected', async () => {
     const { phone, server, session } = await startSyncedServices();
-    findReport(server, 'R-1').status = 'submitted';
+    findServerReport(server, 'R-1').status = 'submitted';
     await queuePhoto(phone, session, 'R-1', 'valve');
     await session.outbox.sendNow();
 
     await removeFirstPhoto(session);
 
     expect(await readOutbox(session)).toEqual([]);
+  });
+});
+
+describe('an undone checklist change', () => {
+  async function setFirstItem({ server, session }, doneValues) {
+    const [{ label }] = findServerReport(server, 'R-1').checklist;
+    for (const done of doneValues) {
+      await session.reportEditor.setChecklistItem('R-1', { label, done });
+    }
+  }
+
+  async function reconnectAndSend({ phone, session }) {
+    phone.setState({ networkMode: 'online' });
+    await waitUntil(async () => expect(await readOutbox(session)).toEqual([]));
+  }
+
+  it.each([[[true, false]], [[true, true, false]], [[true, false, false]]])(
+    "keeps a colleague's tick after the offline values %j",
+    async doneValues => {
+      const app = await startSyncedServices('offline');
+      await setFirstItem(app, doneValues);
+      findServerReport(app.server, 'R-1').checklist[0].done = true;
+
+      await reconnectAndSend(app);
+
+      expect(findServerReport(app.server, 'R-1').checklist[0].done).toBe(true);
+    },
+  );
+
+  it('restores the value of a failed write that it had replaced', async () => {
+    const app = await startSyncedServices();
+    app.phone.network.injectFault({ method: 'PATCH', fault: 500, count: 4 });
+    await setFirstItem(app, [true]);
+    await exhaustRetries(app.session);
+    app.phone.setState({ networkMode: 'offline' });
+    await setFirstItem(app, [false, true]);
+
+    await reconnectAndSend(app);
+
+    expect(findServerReport(app.server, 'R-1').checklist[0].done).toBe(true);
   });
 });
 
@@ -62,13 +99,13 @@ describe('deleting a report', () => {
     phone.network.injectFault({ method: 'PATCH', fault: 500, count: 4 });
     await session.reportEditor.editFindings(reportId, '', 'a');
     await exhaustRetries(session);
-    const serverReport = findReport(server, reportId);
+    const serverReport = findServerReport(server, reportId);
 
     await session.reportEditor.deleteReport(reportId);
     await session.outbox.sendNow();
 
     expect(serverReport.findings).toBe('');
-    expect(findReport(server, reportId)).toBeUndefined();
+    expect(findServerReport(server, reportId)).toBeUndefined();
   });
 
   it('reaches the server when the response to its creation was lost', async () => {
@@ -80,7 +117,7 @@ describe('deleting a report', () => {
     await session.reportEditor.deleteReport(reportId);
     await session.outbox.sendNow();
 
-    expect(findReport(server, reportId)).toBeUndefined();
+    expect(findServerReport(server, reportId)).toBeUndefined();
     expect(await readOutbox(session)).toEqual([]);
   });
 

@@ -19,6 +19,13 @@ function mergeOperations(previous: Operation, next: Operation): Operation {
     : next;
 }
 
+/** Both operations have the same target. */
+function isReversal(previous: Operation, next: Operation): boolean {
+  return previous.type === 'setChecklistItem' && next.type === 'setChecklistItem'
+    ? previous.item.done !== next.item.done
+    : previous.type === 'addPhoto';
+}
+
 async function enqueueDeletion(
   transaction: Transaction,
   entry: NewOutboxEntry,
@@ -37,16 +44,20 @@ async function enqueueDeletion(
 /** A newer write replaces a failed one. Findings edits build on each other, so theirs must stay. */
 export async function deleteReplacedEntries(transaction: Transaction, subjectId: string) {
   const entries = await listEntries(transaction, subjectId);
-  const replacedEntries = entries.filter(hasFailed).flatMap(entry => {
+  for (const entry of entries.filter(hasFailed)) {
     const { operation, sequence } = entry;
     const newerEntry = entries.find(
       other => other.sequence > sequence && haveSameTarget(other.operation, operation),
     );
-    if (!newerEntry || operation.type === 'editFindings') return [];
+    if (!newerEntry || operation.type === 'editFindings') continue;
     // A photo that the server rejected needs no removal.
-    return operation.type === 'addPhoto' && isRejected(entry) ? [entry, newerEntry] : [entry];
-  });
-  await deleteEntries(transaction, replacedEntries);
+    const isRejectedPhoto = operation.type === 'addPhoto' && isRejected(entry);
+    await deleteEntries(transaction, isRejectedPhoto ? [entry, newerEntry] : [entry]);
+    // The server may have applied `entry`, so a reversal of `newerEntry` must still be sent.
+    if (operation.type === 'setChecklistItem') {
+      await updateEntry(transaction, newerEntry.id, { isAttempted: true });
+    }
+  }
 }
 
 /** Adds `entry` to the outbox, coalescing it with an earlier write that was not attempted yet. */
@@ -60,7 +71,7 @@ export async function enqueueEntry(transaction: Transaction, entry: NewOutboxEnt
     await insertEntry(transaction, entry);
     return deleteReplacedEntries(transaction, entry.subjectId);
   }
-  if (previous.operation.type === 'addPhoto') return deleteEntries(transaction, [previous]);
+  if (isReversal(previous.operation, operation)) return deleteEntries(transaction, [previous]);
   return updateEntry(transaction, previous.id, {
     operation: mergeOperations(previous.operation, operation),
   });

@@ -10,6 +10,7 @@ import type { SessionContext } from '../session/sessionContext';
 import { enqueueEntry } from './enqueue';
 import { buildNewReport, type NewReportOptions } from './newReport';
 import type { Outbox } from './outbox';
+import { overlayReport } from './overlay';
 
 interface NewPhoto {
   /** A JPEG within the size limit. The file is moved. */
@@ -78,6 +79,17 @@ export function createReportEditor(context: SessionContext, outbox: Outbox) {
     });
   }
 
+  /** Ignores an unchanged `item`: the outbox cancels two opposite writes, so each must be a change. */
+  function setChecklistItem(reportId: string, item: ChecklistItem): Promise<void> {
+    return outbox.changeEntries(async transaction => {
+      const report = await readReport(transaction, reportId);
+      const entries = await listEntries(transaction, reportId);
+      const checklist = report ? overlayReport(report, entries).checklist : [];
+      if (checklist.some(({ label, done }) => label === item.label && done === item.done)) return;
+      await enqueueOperation(transaction, reportId, { type: 'setChecklistItem', item });
+    });
+  }
+
   /** `onEnqueued` runs in the transaction that queues the photo. */
   async function addPhoto(
     reportId: string,
@@ -122,12 +134,11 @@ export function createReportEditor(context: SessionContext, outbox: Outbox) {
     startReport,
     editFindings,
     resolveFindingsConflict,
+    setChecklistItem,
     addPhoto,
     removePhoto,
     withdrawSubmit,
     deleteReport: (reportId: string) => saveOperation(reportId, { type: 'deleteReport' }),
-    setChecklistItem: (reportId: string, item: ChecklistItem) =>
-      saveOperation(reportId, { type: 'setChecklistItem', item }),
     /** A `measurement` whose `reference` is null removes the stored one. */
     setReference: (reportId: string, measurement: Measurement) =>
       saveOperation(reportId, { type: 'setReference', measurement }),
