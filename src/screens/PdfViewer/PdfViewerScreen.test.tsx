@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../../../dev/testing/controls';
 import { putDocument } from '../../../dev/testing/documents';
 import { openDocumentList } from '../../../dev/testing/documentScreens';
-import { openReport, pressControl } from '../../../dev/testing/reportScreens';
+import { openReport } from '../../../dev/testing/reportScreens';
 
 const PAGE_COUNTER_PATTERN = /^Page 1 of \d+$/;
 
@@ -84,6 +85,21 @@ it('stops showing a download whose replacement has not arrived', async () => {
 
   expect(await screen.findByText('There is a newer version')).toBeVisible();
   expect(screen.queryByLabelText('PDF pages')).toBeNull();
+});
+
+it('reports no outdated download when the replaced version was never downloaded', async () => {
+  const { phone, server, session } = await openDocumentList();
+  phone.network.injectFault({ path: /manual/, fault: 'stalledBody' });
+  await session.documents.startDownloads(
+    server.data.documents.filter(({ id }) => id === 'S-100-manual'),
+  );
+  putDocument(server, 'S-100-manual', 'version 2', 'Revised manual');
+  await session.sync.syncAfterRunning();
+  phone.setState({ networkMode: 'offline' });
+
+  await pressControl(/^Revised manual,/);
+
+  expect(await screen.findByText(/^This PDF has not been downloaded/)).toBeVisible();
 });
 
 it('says when the displayed document has been deleted', async () => {

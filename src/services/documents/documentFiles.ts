@@ -1,9 +1,10 @@
 import uuid from 'react-native-uuid';
-import { ApiError, ConnectionError } from '../../networking/errors';
+import { ApiError } from '../../networking/errors';
 import type { SystemDocument } from '../../networking/generated/api';
-import { assertFreeSpace, replaceFile } from '../../utils/files';
+import { assertFreeSpace, hasFile, replaceFile } from '../../utils/files';
 import { refreshResource } from '../resources/resource';
 import { getDocumentListResource } from '../resources/systemResources';
+import { assertOnline } from '../session/connection';
 import type { SessionContext } from '../session/sessionContext';
 import { FileSizeError } from './fileFailure';
 import { createSharedTransfers, type TransferOptions } from './sharedTransfers';
@@ -18,6 +19,10 @@ export function getDocumentFileName({ id, attachmentRef }: SystemDocument): stri
   return `${id}~${attachmentRef}.pdf`;
 }
 
+export function parseDocumentId(fileName: string): string {
+  return fileName.slice(0, fileName.indexOf('~'));
+}
+
 /** A file exists under its document's name only once it is complete and verified. */
 export function createDocumentFiles(context: SessionContext) {
   const { api, connection, directories } = context;
@@ -28,15 +33,10 @@ export function createDocumentFiles(context: SessionContext) {
   // Viewed files last for one session, which bounds the size of the cache.
   const cacheCleanup = fileSystem.deletePath(cacheDirectory).catch(context.reportFailure);
 
-  const hasFile = async (path: string) => (await fileSystem.getFileSize(path)) !== null;
   const getPaths = (document: SystemDocument) => ({
     downloaded: `${downloadDirectory}/${getDocumentFileName(document)}`,
     cached: `${cacheDirectory}/${getDocumentFileName(document)}`,
   });
-
-  function assertOnline(subject: string) {
-    if (!connection.isOnline()) throw new ConnectionError(`cannot load ${subject} while offline`);
-  }
 
   async function moveFile(sourcePath: string, path: string) {
     // Creating a directory after the session has ended would undo the deletion at sign-out.
@@ -57,7 +57,7 @@ export function createDocumentFiles(context: SessionContext) {
 
   async function fetchFile(document: SystemDocument, path: string, options: TransferOptions) {
     const { id, systemId, sizeBytes } = document;
-    assertOnline(`document "${id}"`);
+    assertOnline(connection, `document "${id}"`);
     await assertFreeSpace(fileSystem, sizeBytes);
     try {
       await writeFileAtomically(path, async destinationPath => {
@@ -88,8 +88,8 @@ export function createDocumentFiles(context: SessionContext) {
     const paths = getPaths(document);
     return joinTransfer(paths.downloaded, options, async sharedOptions => {
       await cacheCleanup;
-      if (await hasFile(paths.downloaded)) return paths.downloaded;
-      if (await hasFile(paths.cached)) return paths.cached;
+      if (await hasFile(fileSystem, paths.downloaded)) return paths.downloaded;
+      if (await hasFile(fileSystem, paths.cached)) return paths.cached;
       await fetchFile(document, paths.cached, sharedOptions);
       // A canceled download's file would be deleted while a viewer or a share still needs it.
       if (location === 'cached' || options.signal.aborted) return paths.cached;
@@ -101,14 +101,14 @@ export function createDocumentFiles(context: SessionContext) {
   return {
     /** Resolves with a path to view or share. Offline, only a downloaded document has one. */
     loadDocument: async (document: SystemDocument, options: TransferOptions) => {
-      if (!(await hasFile(getPaths(document).downloaded)))
-        assertOnline(`document "${document.id}"`);
+      if (!(await hasFile(fileSystem, getPaths(document).downloaded)))
+        assertOnline(connection, `document "${document.id}"`);
       return loadFile(document, 'cached', options);
     },
     /** Resolves with the path of a newly generated datasheet. */
     loadDatasheet: async (systemId: string, options: TransferOptions) => {
       const destinationPath = `${cacheDirectory}/datasheets/${systemId}.pdf`;
-      assertOnline(`the datasheet of system "${systemId}"`);
+      assertOnline(connection, `the datasheet of system "${systemId}"`);
       await cacheCleanup;
       await assertFreeSpace(fileSystem, 0);
       await api.downloadDatasheet(systemId, { ...options, destinationPath });

@@ -77,8 +77,10 @@ export function createDownloadQueue(context: SessionContext, files: DocumentFile
   }
 
   const reconcileFiles = createCoalescedTask(async (): Promise<void> => {
-    const requestedDocuments = await database.runTransaction(reconcileRequests);
     const fileNames = new Set(await files.listDownloadedFiles());
+    const requestedDocuments = await database.runTransaction(transaction =>
+      reconcileRequests(transaction, fileNames),
+    );
     const downloads = new Map<string, Download>();
     for (const requested of requestedDocuments) {
       const fileName = getDocumentFileName(requested.document);
