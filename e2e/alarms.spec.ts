@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test as base } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const ALARM_TITLE = 'Main pool: pH 9.0 is above 8.5';
 const ACCEPTANCE_TIMEOUT_MS = 10_000;
@@ -19,7 +20,7 @@ const test = base.extend({
     await app.getByRole('tab', { name: 'Monitoring' }).click();
     await app.getByRole('button', { name: 'Turn on notifications' }).click();
     const registration = page.waitForResponse('**/push/registration');
-    await page.getByRole('button', { name: 'Allow', exact: true }).click();
+    await getButton(page, 'Allow').click();
     await registration;
     await use(system);
   },
@@ -33,12 +34,12 @@ test('acceptance check 10: a reading of 9.0 turns the tile and the badge to alar
 }) => {
   await organization.sendReading(system.pointId, 9);
 
-  await expect(app.getByRole('button', { name: /^pH.*9\.0.*Alarm/ })).toBeVisible({
+  await expect(getButton(app, /^pH.*9\.0.*Alarm/)).toBeVisible({
     timeout: ACCEPTANCE_TIMEOUT_MS,
   });
   await expect.poll(() => listLoggedTitles(phone)).toEqual([ALARM_TITLE]);
   await app.getByRole('tab', { name: 'Systems' }).click();
-  await expect(app.getByRole('button', { name: /^Main pool, Alarm/ })).toBeVisible();
+  await expect(getButton(app, /^Main pool, Alarm/)).toBeVisible({ timeout: ACCEPTANCE_TIMEOUT_MS });
 });
 
 test('a phone that was disconnected while an alarm opened is notified once', async ({
@@ -86,6 +87,26 @@ test("recovery updates the alarm's notification", async ({ phone, organization, 
   await expect
     .poll(() => listDisplayedTitles(phone))
     .toEqual(['Main pool: pH is back within its alarm limits']);
+});
+
+test('the tile follows each of the alternating readings 8.51 and 8.49, with one notification', async ({
+  app,
+  phone,
+  organization,
+  system,
+}) => {
+  const cycle = [
+    { value: 8.51, name: /^pH.*8\.51.*Alarm/ },
+    { value: 8.49, name: /^pH.*8\.49.*Warning/ },
+  ];
+
+  for (const [index, { value, name }] of [...cycle, ...cycle].entries()) {
+    await organization.sendReading(system.pointId, value, getPastTime(40 - index * 10));
+    await expect(app.getByRole('button', { name })).toBeVisible();
+  }
+
+  await phone.runBackgroundTask();
+  expect(await listLoggedTitles(phone)).toEqual(['Main pool: pH 8.51 is above 8.5']);
 });
 
 const READING_CASES = [
