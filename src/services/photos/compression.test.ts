@@ -14,7 +14,9 @@ async function compressBytes(bytes) {
 
 it.each([
   [1_000_000, [0.9]],
-  [10_000_000, [0.9, 0.75]],
+  // At quality 0.9, the next two encode to 8,000,000 and 8,000,001 bytes.
+  [8_888_889, [0.9]],
+  [8_888_890, [0.9, 0.75]],
   [13_000_000, [0.9, 0.75, 0.6]],
 ])('encodes %i bytes at full resolution with the qualities %j', async (sizeBytes, qualities) => {
   const { attempts } = await compressBytes(createJpeg('pump', sizeBytes));
