@@ -1,5 +1,9 @@
-import type { z } from '@hono/zod-openapi';
+import { z } from '@hono/zod-openapi';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import { ApiError } from './errors.js';
+import { idSchema, timestampSchema } from './schemas.js';
+
+const timeAndIdSchema = z.tuple([timestampSchema, idSchema]);
 
 export function encodeCursor(sortKey: unknown): string {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
@@ -15,6 +19,12 @@ export function decodeCursor<Schema extends z.ZodType>(cursor: string, sortKeySc
       `cursor "${cursor}" was not issued by this operation`,
     );
   }
+}
+
+/** Matches the rows after `cursor` in descending order of `timeColumn`, then `idColumn`. */
+export function createCursorCondition(cursor: string, timeColumn: Column, idColumn: Column): SQL {
+  const [time, id] = decodeCursor(cursor, timeAndIdSchema);
+  return sql`(${timeColumn}, ${idColumn}) < (${new Date(time)}, ${id})`;
 }
 
 /** Splits the result of a query with `limit(pageSize + 1)` into a page and the next page's cursor. */

@@ -12,9 +12,9 @@ const KEY_RETENTION_DAYS = 180;
 interface IdempotentWrite<Result> {
   resourceId: string;
   /** Skipped when the user has already used the request's `Idempotency-Key`. */
-  write: (transaction: TenantTransaction) => Promise<void>;
+  applyWrite: (transaction: TenantTransaction) => Promise<void>;
   /** Receives the `resourceId` of the first request with this key. */
-  read: (transaction: TenantTransaction, resourceId: string) => Promise<Result>;
+  readResult: (transaction: TenantTransaction, resourceId: string) => Promise<Result>;
 }
 
 /**
@@ -50,15 +50,18 @@ async function recordKey(
   return record;
 }
 
-/** Runs `write` at most once for a key, then `read`, in one transaction. A failure frees the key. */
+/**
+ * Runs `applyWrite` at most once for a key, then `readResult`, in one transaction. A failure frees
+ * the key.
+ */
 export function runIdempotentWrite<Result>(
   context: Context<RouterEnvironment>,
-  { resourceId, write, read }: IdempotentWrite<Result>,
+  { resourceId, applyWrite, readResult }: IdempotentWrite<Result>,
 ): Promise<Result> {
   return context.var.tenant.runTransaction(async transaction => {
     const existingRecord = await recordKey(transaction, context, resourceId);
-    if (!existingRecord) await write(transaction);
-    return read(transaction, existingRecord?.resourceId ?? resourceId);
+    if (!existingRecord) await applyWrite(transaction);
+    return readResult(transaction, existingRecord?.resourceId ?? resourceId);
   });
 }
 

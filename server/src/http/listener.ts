@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
+import { MINUTE_MS } from '../durations.js';
 
 /** Longer than the 60 s for which a proxy keeps an idle upstream connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 /** Time without a byte in either direction. Longer than a 50 s long poll. */
 const INACTIVITY_TIMEOUT_MS = 120_000;
 /** Time to receive a whole request. Fits an 8 MB photo at 40 kbit/s. */
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 /** Shorter than the 30 s after which a process manager commonly sends SIGKILL. */
 const DRAIN_TIMEOUT_MS = 25_000;
 const DRAIN_POLL_INTERVAL_MS = 50;

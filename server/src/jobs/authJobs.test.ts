@@ -31,14 +31,14 @@ it.each([
   await client.requestCode(account);
   await account.createPasswordLink();
 
-  await job.run();
+  await job.runTask();
   expect(await database.$count(table, isAccountRow)).toBeGreaterThan(0);
 
   await database
     .update(table)
     .set({ expiresAt: new Date(0) })
     .where(isAccountRow);
-  await job.run();
+  await job.runTask();
   expect(await database.$count(table, isAccountRow)).toBe(0);
 });
 
@@ -49,7 +49,7 @@ it.each([
   const key = account.userId;
   await database.insert(rateLimits).values({ key, points: 1, expire: Date.now() + offsetMs });
 
-  await job.run();
+  await job.runTask();
 
   expect(await database.$count(rateLimits, eq(rateLimits.key, key))).toBe(expectedCount);
 });
@@ -63,7 +63,7 @@ it('deletes an old token pair only when it can no longer be redeemed', async () 
     .set({ accessTokenExpiresAt: new Date(0) })
     .where(eq(tokenPairs.orgId, account.orgId));
 
-  await job.run();
+  await job.runTask();
 
   const rowCounts = [superseded, lastRedeemed, latest].map(tokens =>
     database.$count(tokenPairs, eq(tokenPairs.refreshTokenHash, hashSecret(tokens.refresh_token))),

@@ -9,11 +9,12 @@ import {
   tokenPairs,
 } from '../database/schema/auth.js';
 import type { Dependencies } from '../dependencies.js';
+import { DAY_MS } from '../durations.js';
 import { isRedeemable } from '../modules/auth/sessions.js';
 import type { Job } from './job.js';
 
 /** Reuse of a superseded refresh token is detected only while its row exists. */
-const SUPERSEDED_TOKEN_RETENTION_MS = 30 * 86_400_000;
+const SUPERSEDED_TOKEN_RETENTION_MS = 30 * DAY_MS;
 
 async function deleteExpiredCredentials(database: Database): Promise<void> {
   for (const table of [sessions, authorizationCodes, passwordLinks]) {
@@ -38,7 +39,7 @@ export function createAuthJobs({ database }: Dependencies): Job[] {
     {
       name: 'delete-expired-credentials',
       schedule: '7 * * * *',
-      run: () => deleteExpiredCredentials(database),
+      runTask: () => deleteExpiredCredentials(database),
     },
   ];
 }

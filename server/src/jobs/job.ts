@@ -3,5 +3,5 @@ export interface Job {
   name: string;
   /** A cron pattern, in UTC. */
   schedule: string;
-  run(): Promise<void>;
+  runTask(): Promise<void>;
 }

@@ -1,8 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
-import { afterAll, afterEach, expect, it, vi } from 'vitest';
+import { afterAll, expect, it } from 'vitest';
 import { migrateDatabase } from '../database/migrate.js';
 import { events } from '../database/schema/events.js';
 import { readings } from '../database/schema/readings.js';
+import { DAY_MS, MINUTE_MS } from '../durations.js';
+import { advanceClock } from '../testing/clock.js';
 import { createMonitoredPool } from '../testing/monitoredPool.js';
 import { createTemporaryDatabase } from '../testing/temporaryDatabase.js';
 import { startTestServer } from '../testing/testServer.js';
@@ -21,20 +23,14 @@ function findJob(name, configOverrides) {
   return createMonitoringJobs({ ...server, config }).find(job => job.name === name);
 }
 
-function advanceClock(minuteCount) {
-  vi.setSystemTime(Date.now() + minuteCount * 60_000);
-}
-
-afterEach(() => vi.useRealTimers());
-
 it('delays offline notifications of every organisation until 15 minutes after the start', async () => {
   const pools = [await createMonitoredPool(server), await createMonitoredPool(server)];
   for (const pool of pools) await pool.postValues([7.2, 20]);
   const job = findJob('detect-offline-systems');
 
-  await job.run();
-  advanceClock(15);
-  await job.run();
+  await job.runTask();
+  advanceClock(15 * MINUTE_MS);
+  await job.runTask();
 
   for (const pool of pools) {
     expect(await pool.readEvents()).toMatchObject([
@@ -52,7 +48,7 @@ it('continues with the other organisations when a job fails for one', async () =
     sql.raw(`alter table events add check (org_id <> '${failingPool.orgId}') not valid`),
   );
 
-  await findJob('detect-offline-systems').run();
+  await findJob('detect-offline-systems').runTask();
 
   expect(await otherPool.readEvents()).toMatchObject([{ type: 'system_offline' }]);
 });
@@ -63,9 +59,9 @@ it.each([
 ])('after %d days keeps %d of 2 events', async (dayCount, expectedCount) => {
   const pool = await createMonitoredPool(server);
   await pool.postValues([9, 0]);
-  advanceClock(dayCount * MINUTES_PER_DAY);
+  advanceClock(dayCount * DAY_MS);
 
-  await findJob('delete-expired-events').run();
+  await findJob('delete-expired-events').runTask();
 
   expect(await server.database.$count(events, eq(events.orgId, pool.orgId))).toBe(expectedCount);
 });
@@ -78,7 +74,7 @@ it('deletes the readings and rollups that are older than READING_RETENTION_DAYS'
   const pool = await createMonitoredPool(server);
   await pool.postValues([7.1, 2 * MINUTES_PER_DAY + 31], [7.2, 2 * MINUTES_PER_DAY - 5]);
 
-  await findJob('delete-expired-readings', { readingRetentionDays: 2 }).run();
+  await findJob('delete-expired-readings', { readingRetentionDays: 2 }).runTask();
 
   expect(await server.database.$count(readings, eq(readings.orgId, pool.orgId))).toBe(1);
   expect((await pool.getSeries('7d')).buckets).toMatchObject([{ average: 7.2 }]);

@@ -1,6 +1,7 @@
 import { organizations } from '../database/schema/organizations.js';
 import { createTenant, type Tenant } from '../database/tenant.js';
 import type { Dependencies } from '../dependencies.js';
+import { DAY_MS, MINUTE_MS } from '../durations.js';
 import { deleteEventsBefore } from '../modules/events/log.js';
 import { deleteReadingsBefore } from '../modules/readings/storage.js';
 import { detectOfflineSystems } from '../modules/systems/offlineDetection.js';
@@ -8,10 +9,10 @@ import type { Job } from './job.js';
 
 const EVENT_RETENTION_DAYS = 7;
 /** After a server outage every system looks offline until its gateway has reconnected. */
-const STARTUP_GRACE_PERIOD_MS = 15 * 60_000;
+const STARTUP_GRACE_PERIOD_MS = 15 * MINUTE_MS;
 
 function getRetentionCutoff(retentionDays: number): Date {
-  return new Date(Date.now() - retentionDays * 86_400_000);
+  return new Date(Date.now() - retentionDays * DAY_MS);
 }
 
 export function createMonitoringJobs(dependencies: Dependencies): Job[] {
@@ -27,7 +28,7 @@ export function createMonitoringJobs(dependencies: Dependencies): Job[] {
     return {
       name,
       schedule,
-      async run() {
+      async runTask() {
         for (const { id } of await database.select({ id: organizations.id }).from(organizations)) {
           if (shutdownSignal.aborted) return;
           await runForTenant(createTenant(database, id)).catch((error: unknown) =>

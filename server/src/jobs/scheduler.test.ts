@@ -8,16 +8,16 @@ const server = await startTestServer();
 const otherServer = await startTestServer();
 
 function createJob(implementation) {
-  return { name: randomUUID(), schedule: '* * * * * *', run: vi.fn(implementation) };
+  return { name: randomUUID(), schedule: '* * * * * *', runTask: vi.fn(implementation) };
 }
 
 it('skips a job that another server is running', async () => {
   const job = createJob();
-  job.run.mockImplementationOnce(() => runJobExclusively(otherServer, job));
+  job.runTask.mockImplementationOnce(() => runJobExclusively(otherServer, job));
 
   await runJobExclusively(server, job);
 
-  expect(job.run).toHaveBeenCalledTimes(1);
+  expect(job.runTask).toHaveBeenCalledTimes(1);
 });
 
 it('logs a failure and releases the lock', async () => {
@@ -30,7 +30,7 @@ it('logs a failure and releases the lock', async () => {
     job: job.name,
     error: { message: 'disk full' },
   });
-  expect(job.run).toHaveBeenCalledTimes(2);
+  expect(job.runTask).toHaveBeenCalledTimes(2);
 });
 
 it('runs a job on its schedule, and waits for it when stopped', async () => {

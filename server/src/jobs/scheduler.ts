@@ -14,7 +14,7 @@ export async function runJobExclusively(
         'select pg_try_advisory_lock(hashtext($1)) as "isLocked"',
         [`doseline.job.${job.name}`],
       );
-      if (rows[0]?.isLocked) await job.run();
+      if (rows[0]?.isLocked) await job.runTask();
     } finally {
       await client.query('select pg_advisory_unlock_all()').finally(() => client.release());
     }

@@ -10,12 +10,12 @@ export function createStorageJobs({ config, database }: Dependencies): Job[] {
     {
       name: 'delete-unreferenced-files',
       schedule: '40 2 * * *',
-      run: () => deleteUnreferencedFiles(database, storage),
+      runTask: () => deleteUnreferencedFiles(database, storage),
     },
     {
       name: 'delete-expired-idempotency-keys',
       schedule: '50 2 * * *',
-      run: () => deleteExpiredIdempotencyKeys(database),
+      runTask: () => deleteExpiredIdempotencyKeys(database),
     },
   ];
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../durations.js';
 import type { Alarm } from '../modules/alarms/schemas.js';
 import type { MeasuringPoint } from '../modules/systems/schemas.js';
 import { createEventReader } from './eventReader.js';
@@ -18,7 +19,7 @@ export async function createMonitoredPool(server: TestServer) {
   }
 
   function getTimestamp(minutesAgo: number): string {
-    return new Date(creationTimeMs - Math.round(minutesAgo * 60_000)).toISOString();
+    return new Date(creationTimeMs - Math.round(minutesAgo * MINUTE_MS)).toISOString();
   }
 
   return {

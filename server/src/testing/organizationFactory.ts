@@ -4,11 +4,12 @@ import { sessions, tokenPairs } from '../database/schema/auth.js';
 import { apiKeys, organizations } from '../database/schema/organizations.js';
 import { users } from '../database/schema/users.js';
 import { createTenant } from '../database/tenant.js';
+import { DAY_MS } from '../durations.js';
 import type { SessionUser } from '../http/router.js';
 import { generateSecret, hashSecret } from '../http/secrets.js';
 import { createApiClient } from './apiClient.js';
 
-const SESSION_LIFETIME_MS = 86_400_000;
+const SESSION_LIFETIME_MS = DAY_MS;
 
 interface RunningServer {
   url: string;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '../durations.js';
 import type { SystemInput } from '../modules/systems/schemas.js';
 import type { ApiClient } from './apiClient.js';
 
@@ -52,7 +53,7 @@ export async function createTestSystem(organization: PlatformAccess, overrides?:
 }
 
 export function getTimestampMinutesAgo(minuteCount: number): string {
-  return new Date(Date.now() - minuteCount * 60_000).toISOString();
+  return new Date(Date.now() - minuteCount * MINUTE_MS).toISOString();
 }
 
 /** Posts one batch and returns the ingest result. `ts` defaults to the current time. */

@@ -3,12 +3,13 @@ import { alarms } from '../../database/schema/alarms.js';
 import { points, systems } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
 import { equalsAny, unnestRows } from '../../database/unnest.js';
+import { HOUR_MS } from '../../durations.js';
 import type { NewEvent } from '../events/append.js';
 import type { AlarmChange, CloseReason } from './evaluation.js';
 import { describeViolation } from './text.js';
 
 /** An alarm that is backfilled longer than this after its end notifies nobody. */
-const MAX_NOTIFICATION_DELAY_MS = 60 * 60_000;
+const MAX_NOTIFICATION_DELAY_MS = HOUR_MS;
 
 const CLOSE_DESCRIPTIONS: Record<CloseReason, string> = {
   recovered: 'is back within its alarm limits',

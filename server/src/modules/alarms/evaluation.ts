@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS, MINUTE_MS } from '../../durations.js';
 import type { Limits } from '../systems/schemas.js';
 import { findAlarmViolation, type LimitViolation } from '../systems/status.js';
 
-const RECOVERY_DURATION_MS = 5 * 60_000;
-const MAX_READING_GAP_MS = 60 * 60_000;
+const RECOVERY_DURATION_MS = 5 * MINUTE_MS;
+const MAX_READING_GAP_MS = HOUR_MS;
 
 export interface TimedValue {
   ts: Date;
@@ -125,6 +126,6 @@ export function evaluateLimits(point: MonitoredPoint, now: Date): AlarmChange[] 
   }
   if (activeAlarm?.direction === violation.direction)
     return [{ alarm: { ...activeAlarm, ...violation } }];
-  const opening = openAlarm(point, violation, { ts: now, value: latestReading.value });
-  return activeAlarm ? [closeAlarm(activeAlarm, 'replaced', now), opening] : [opening];
+  const openingChange = openAlarm(point, violation, { ts: now, value: latestReading.value });
+  return activeAlarm ? [closeAlarm(activeAlarm, 'replaced', now), openingChange] : [openingChange];
 }

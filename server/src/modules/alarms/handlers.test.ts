@@ -50,8 +50,8 @@ describe('POST /alarms/:id/acknowledge', () => {
     return { ...pool, alarmId, path: `/alarms/${alarmId}/acknowledge` };
   }
 
-  it('shows colleagues who acknowledged, and changes no status', async () => {
-    const { technicianClient, path, alarmId, listAlarms, readEvents } = await createActiveAlarm();
+  it('shows colleagues who acknowledged', async () => {
+    const { technicianClient, path, listAlarms } = await createActiveAlarm();
 
     const { body } = await technicianClient.post(path);
 
@@ -61,6 +61,13 @@ describe('POST /alarms/:id/acknowledge', () => {
       endedAt: null,
     });
     expect(await listAlarms()).toEqual([body]);
+  });
+
+  it('appends a silent event with the unchanged status', async () => {
+    const { technicianClient, path, alarmId, readEvents } = await createActiveAlarm();
+
+    await technicianClient.post(path);
+
     expect(await readEvents()).toMatchObject([
       { type: 'alarm_acknowledged', alarmId, systemStatus: 'alarm', shouldNotify: false },
     ]);

@@ -1,20 +1,11 @@
-import { z } from '@hono/zod-openapi';
-import { and, eq, isNotNull, isNull, notInArray, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, notInArray } from 'drizzle-orm';
 import { alarms } from '../../database/schema/alarms.js';
 import type { TenantTransaction } from '../../database/tenant.js';
-import { createPage, decodeCursor } from '../../http/cursor.js';
-import { idSchema, timestampSchema } from '../../http/schemas.js';
+import { createCursorCondition, createPage } from '../../http/cursor.js';
 import { requireSystem } from '../systems/access.js';
 import { listAlarms } from './queries.js';
 
 const ENDED_ALARM_PAGE_SIZE = 50;
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
-
-function createCursorCondition(cursor: string) {
-  const [startedAt, id] = decodeCursor(cursor, sortKeySchema);
-  return sql`(${alarms.startedAt}, ${alarms.id}) < (${new Date(startedAt)}, ${id})`;
-}
 
 /** The first page also has every active alarm, of which there is at most one for each point. */
 export async function getAlarmPage(
@@ -37,7 +28,11 @@ export async function getAlarmPage(
   );
   const endedAlarms = await listAlarms(
     transaction,
-    and(filter, isNotNull(alarms.endedAt), cursor ? createCursorCondition(cursor) : isUnlisted),
+    and(
+      filter,
+      isNotNull(alarms.endedAt),
+      cursor ? createCursorCondition(cursor, alarms.startedAt, alarms.id) : isUnlisted,
+    ),
     ENDED_ALARM_PAGE_SIZE + 1,
   );
   const { items, nextCursor } = createPage(endedAlarms, ENDED_ALARM_PAGE_SIZE, alarm => [

@@ -4,6 +4,7 @@ import { matchUser } from '../../database/joins.js';
 import { passwordLinks } from '../../database/schema/auth.js';
 import { users } from '../../database/schema/users.js';
 import { createTenant, type TenantTransaction } from '../../database/tenant.js';
+import { DAY_MS } from '../../durations.js';
 import { generateSecret, hashSecret } from '../../http/secrets.js';
 import { hashPassword } from './passwords.js';
 import { revokeUserSessions } from './sessions.js';
@@ -11,7 +12,7 @@ import { revokeUserSessions } from './sessions.js';
 export const PASSWORD_PAGE_PATH = '/auth/password';
 
 /** An invitation that is sent before a weekend still works after it. */
-const LINK_LIFETIME_MS = 3 * 86_400_000;
+const LINK_LIFETIME_MS = 3 * DAY_MS;
 
 type PasswordLink = NonNullable<Awaited<ReturnType<typeof findPasswordLink>>>;
 

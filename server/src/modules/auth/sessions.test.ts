@@ -1,7 +1,9 @@
 import { eq } from 'drizzle-orm';
-import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { sessions, tokenPairs } from '../../database/schema/auth.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.js';
 import { createApiClient } from '../../testing/apiClient.js';
+import { advanceClock } from '../../testing/clock.js';
 import { createAccount, createSignInClient } from '../../testing/signInClient.js';
 import { startTestServer } from '../../testing/testServer.js';
 
@@ -26,11 +28,6 @@ async function expectSessionEnded(sessionTokens) {
   expect((await client.refreshTokens(sessionTokens)).body.error).toBe('invalid_grant');
 }
 
-function advanceClock(durationMs) {
-  vi.setSystemTime(Date.now() + durationMs);
-  onTestFinished(() => vi.useRealTimers());
-}
-
 it('refreshes tokens without client_id', async () => {
   const fields = { grant_type: 'refresh_token', refresh_token: tokens.refresh_token };
 
@@ -41,7 +38,7 @@ describe('refresh', () => {
   it('replaces an expired access token', async () => {
     await server.database
       .update(tokenPairs)
-      .set({ accessTokenExpiresAt: new Date(Date.now() - 3_600_000) })
+      .set({ accessTokenExpiresAt: new Date(Date.now() - HOUR_MS) })
       .where(eq(tokenPairs.orgId, account.orgId));
 
     const newTokens = await getNextTokens(tokens);
@@ -52,7 +49,7 @@ describe('refresh', () => {
 
   it('keeps the session when a lost response is retried 10 minutes later', async () => {
     await getNextTokens(tokens);
-    advanceClock(10 * 60_000);
+    advanceClock(10 * MINUTE_MS);
 
     const retriedTokens = await getNextTokens(tokens);
 
@@ -89,9 +86,9 @@ describe('refresh', () => {
   });
 
   it('extends the session by 90 days', async () => {
-    advanceClock(89 * 86_400_000);
+    advanceClock(89 * DAY_MS);
     const newTokens = await getNextTokens(tokens);
-    advanceClock(89 * 86_400_000);
+    advanceClock(89 * DAY_MS);
 
     expect((await client.refreshTokens(newTokens)).status).toBe(200);
   });

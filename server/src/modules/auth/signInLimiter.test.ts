@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { MINUTE_MS } from '../../durations.js';
 import { createAccount, createSignInClient } from '../../testing/signInClient.js';
 import { startTestServer } from '../../testing/testServer.js';
 import { createSignInLimiter } from './signInLimiter.js';
@@ -62,7 +63,7 @@ it('resets the count after a successful sign-in', async () => {
 
 it('resets the count after 15 minutes', async () => {
   await submitWrongPasswords(11);
-  vi.setSystemTime(Date.now() + 15 * 60_000);
+  vi.setSystemTime(Date.now() + 15 * MINUTE_MS);
 
   expect((await client.submitCredentials(account)).status).toBe(303);
 });

@@ -71,18 +71,23 @@ it.each([
   expect(contentDisposition.parse(header).parameters.filename).toBe(expectedFileName);
 });
 
-it('sends a file for its current attachmentRef, and 409 for a replaced one', async () => {
+it('sends a file for its current attachmentRef', async () => {
   const { viewerClient, putDocument } = await createDocumentFixture();
-  const getFile = ({ body }) =>
-    viewerClient.get(`/documents/D-1/file?attachmentRef=${body.attachmentRef}`);
-  const firstUpload = await putDocument('D-1');
-  const secondUpload = await putDocument('D-1');
+  const { attachmentRef } = (await putDocument('D-1')).body;
 
-  expect((await getFile(secondUpload)).status).toBe(200);
-  expect(await getFile(firstUpload)).toMatchObject({
-    status: 409,
-    body: { code: 'document_replaced' },
-  });
+  const response = await viewerClient.get(`/documents/D-1/file?attachmentRef=${attachmentRef}`);
+
+  expect(response.status).toBe(200);
+});
+
+it('returns 409 for a replaced attachmentRef', async () => {
+  const { viewerClient, putDocument } = await createDocumentFixture();
+  const { attachmentRef } = (await putDocument('D-1')).body;
+  await putDocument('D-1');
+
+  const response = await viewerClient.get(`/documents/D-1/file?attachmentRef=${attachmentRef}`);
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'document_replaced' } });
 });
 
 it('changes attachmentRef when the file is replaced', async () => {

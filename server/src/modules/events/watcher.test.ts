@@ -79,13 +79,15 @@ describe('waitForEvents', () => {
     onTestFinished(() => database.$client.end());
     let checkoutCount = 0;
     database.$client.on('acquire', () => (checkoutCount += 1));
-    const waits = Array.from({ length: 50 }, () =>
+    const pendingBatches = Array.from({ length: 50 }, () =>
       startWait({ tenant: createTenant(database, pool.orgId) }),
     );
 
     await pool.postValues([9, 0]);
 
-    expect((await Promise.all(waits)).map(batch => batch.rows.length)).toEqual(Array(50).fill(1));
+    expect((await Promise.all(pendingBatches)).map(batch => batch.rows.length)).toEqual(
+      Array(50).fill(1),
+    );
     expect(checkoutCount).toBeLessThanOrEqual(2);
   });
 

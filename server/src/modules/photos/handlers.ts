@@ -42,10 +42,10 @@ export function createPhotosRouter(storage: FileStorage, imageProcessor: ImagePr
       const photo = { ...photoFields, ...file, reportId, thumbnailRef: thumbnail.attachmentRef };
       return runIdempotentWrite(context, {
         resourceId: photo.id,
-        write: async transaction => {
+        applyWrite: async transaction => {
           if (await addPhoto(transaction, photo, context.var.user)) staging.retainFiles();
         },
-        read: async (transaction, id) =>
+        readResult: async (transaction, id) =>
           convertPhotoRow(await requirePhotoRow(transaction, { reportId, id })),
       });
     });

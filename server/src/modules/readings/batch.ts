@@ -1,10 +1,11 @@
 import { z } from '@hono/zod-openapi';
+import { MINUTE_MS } from '../../durations.js';
 import { groupBy } from '../../groupBy.js';
 import { ApiError } from '../../http/errors.js';
 import { MAX_BATCH_SIZE, readingInputSchema, type IngestResult } from './schemas.js';
 
 const MIN_TIMESTAMP_MS = Date.UTC(2000, 0, 1);
-const MAX_CLOCK_SKEW_MS = 5 * 60_000;
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 const REJECTION_CODES_BY_FIELD = new Map<unknown, string>([
   ['pointId', 'unknown_point'],

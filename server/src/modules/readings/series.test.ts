@@ -1,4 +1,5 @@
 import { afterEach, expect, it, vi } from 'vitest';
+import { DAY_MS } from '../../durations.js';
 import { createMonitoredPool } from '../../testing/monitoredPool.js';
 import { postReadings } from '../../testing/systemFactory.js';
 import { startTestServer } from '../../testing/testServer.js';
@@ -105,5 +106,5 @@ it('defaults to 24 hours', async () => {
 
   const { body } = await viewerClient.get('/points/ph/readings');
 
-  expect(Date.parse(body.endTime) - Date.parse(body.startTime)).toBe(86_400_000);
+  expect(Date.parse(body.endTime) - Date.parse(body.startTime)).toBe(DAY_MS);
 });

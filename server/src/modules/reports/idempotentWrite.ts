@@ -5,15 +5,16 @@ import type { RouterEnvironment } from '../../http/router.js';
 import { getReport } from './queries.js';
 import type { Report } from './schemas.js';
 
-/** Runs a technician's `write` at most once for its `Idempotency-Key`, and returns the report. */
+/** Runs a technician's `applyWrite` at most once for its `Idempotency-Key`, and returns the report. */
 export function runReportWrite(
   context: Context<RouterEnvironment>,
   reportId: string,
-  write: (transaction: TenantTransaction) => Promise<void>,
+  applyWrite: (transaction: TenantTransaction) => Promise<void>,
 ): Promise<Report> {
   return runIdempotentWrite(context, {
     resourceId: reportId,
-    write,
-    read: (transaction, resourceId) => getReport(transaction, resourceId, { includeDeleted: true }),
+    applyWrite,
+    readResult: (transaction, resourceId) =>
+      getReport(transaction, resourceId, { includeDeleted: true }),
   });
 }

@@ -1,24 +1,11 @@
-import { z } from '@hono/zod-openapi';
-import {
-  and,
-  count,
-  desc,
-  eq,
-  inArray,
-  isNotNull,
-  ne,
-  notInArray,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNotNull, ne, notInArray, type SQL } from 'drizzle-orm';
 import { reports } from '../../database/schema/reports.js';
 import { systems } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
 import { equalsAny } from '../../database/unnest.js';
 import { groupBy } from '../../groupBy.js';
-import { createPage, decodeCursor } from '../../http/cursor.js';
+import { createCursorCondition, createPage } from '../../http/cursor.js';
 import { createNotFoundError } from '../../http/errors.js';
-import { idSchema, timestampSchema } from '../../http/schemas.js';
 import { listAlarmsByIds } from '../alarms/queries.js';
 import { listPhotos } from '../photos/queries.js';
 import { requireReportRow, selectReportRows, type ReportRow } from './access.js';
@@ -27,8 +14,6 @@ import type { Report, ReportQuery } from './schemas.js';
 const PAGE_SIZE = 30;
 const SYNCED_FINISHED_REPORT_COUNT = 3;
 const NEWEST_FIRST = [desc(reports.createdAt), desc(reports.id)];
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 /** Reads the photos and alarms of `rows`, and returns a function that converts one of the rows. */
 async function loadReportConverter(
@@ -82,11 +67,6 @@ export async function getReport(
   return convertRow(row);
 }
 
-function createCursorCondition(cursor: string): SQL {
-  const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
-  return sql`(${reports.createdAt}, ${reports.id}) < (${new Date(createdAt)}, ${id})`;
-}
-
 async function countByStatus(transaction: TenantTransaction, condition: SQL | undefined) {
   const rows = await transaction
     .select({ status: reports.status, reportCount: count() })
@@ -122,7 +102,7 @@ export async function getReportPage(
       and(
         filter,
         status ? eq(reports.status, status) : ne(reports.status, 'deleted'),
-        cursor ? createCursorCondition(cursor) : undefined,
+        cursor ? createCursorCondition(cursor, reports.createdAt, reports.id) : undefined,
       ),
     )
     .orderBy(...NEWEST_FIRST)

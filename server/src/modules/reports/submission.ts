@@ -1,4 +1,5 @@
 import type { TenantTransaction } from '../../database/tenant.js';
+import { MINUTE_MS } from '../../durations.js';
 import { ApiError } from '../../http/errors.js';
 import type { SessionUser } from '../../http/router.js';
 import { captureMeasurements, type VisitTimes } from '../measurements/sensorValues.js';
@@ -7,7 +8,7 @@ import { saveReportChanges } from './changes.js';
 import { hasFindingsOrPhoto } from './editing.js';
 import type { VisitTimesInput } from './schemas.js';
 
-const MAX_CLOCK_SKEW_MS = 5 * 60_000;
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 /** An omitted time takes its default, limited so that it cannot contradict the other time. */
 function resolveVisitTimes(

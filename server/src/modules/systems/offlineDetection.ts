@@ -2,13 +2,14 @@ import { and, isNull, lt, or } from 'drizzle-orm';
 import { systems } from '../../database/schema/systems.js';
 import type { TenantTransaction } from '../../database/tenant.js';
 import { equalsAny } from '../../database/unnest.js';
+import { HOUR_MS } from '../../durations.js';
 import { appendEvents } from '../events/append.js';
 import { lockSystems, type LockedSystem } from './access.js';
 import { selectSystemActivity } from './activity.js';
 import { getSystemStatus } from './status.js';
 import { createSystemEvent } from './systemEvents.js';
 
-const MIN_NOTIFICATION_INTERVAL_MS = 6 * 3_600_000;
+const MIN_NOTIFICATION_INTERVAL_MS = 6 * HOUR_MS;
 
 /** Excludes systems that have never sent a reading. */
 async function listOfflineSystemIds(

@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '../../durations.js';
 import type { Limits, PointStatus, SystemStatus } from './schemas.js';
 
-const MAX_READING_AGE_MS = 15 * 60_000;
+const MAX_READING_AGE_MS = 15 * MINUTE_MS;
 
 export interface LimitViolation {
   direction: 'above' | 'below';
