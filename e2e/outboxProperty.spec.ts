@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { launchServices } from '../dev/fakes/launchServices';
 import { createScriptedPhone } from '../dev/fakes/scriptedPhone';
 import { readJpegLabel } from '../dev/fakes/syntheticImages';
-import { queuePhoto, readOutbox, readStoredReport } from '../dev/testing/storedData';
+import { exhaustRetries, queuePhoto, readOutbox } from '../dev/testing/outbox';
+import { readStoredReport } from '../dev/testing/storedData';
 import { RETRIES_EXHAUSTED } from '../src/services/outbox/ordering';
 import { test } from './support/serverFixtures';
 
@@ -90,24 +91,24 @@ const PHONE_STEPS = {
   failWrites: (run, rule) => run.faultRemovers.push(run.phone.network.injectFault(rule)),
   failNextEntry: ({ phone, faultRemovers }, { method }) => {
     let failingKey = null;
-    const removeFault = phone.network.addInterceptor((request, forward) => {
+    const removeFault = phone.network.addInterceptor((request, forwardRequest) => {
       const key = request.headers.get('idempotency-key');
       if (request.method === method) failingKey ??= key;
-      return key !== null && key === failingKey ? new Response(null, { status: 500 }) : forward();
+      return key !== null && key === failingKey
+        ? new Response(null, { status: 500 })
+        : forwardRequest();
     });
     faultRemovers.push(removeFault);
   },
-  exhaustRetries: async ({ session }) => {
-    for (let attempt = 0; attempt < 4; attempt += 1) await session.outbox.sendNow();
-  },
+  exhaustRetries: ({ session }) => exhaustRetries(session),
   expireToken: ({ phone }) => {
     const { authorization } = phone.network.requests.findLast(
       request => request.headers.authorization,
     ).headers;
-    phone.network.addInterceptor((request, forward) =>
+    phone.network.addInterceptor((request, forwardRequest) =>
       request.headers.get('authorization') === authorization
         ? new Response(null, { status: 401 })
-        : forward(),
+        : forwardRequest(),
     );
   },
   setNetwork: ({ phone }, { networkMode }) => phone.setState({ networkMode }),

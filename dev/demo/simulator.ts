@@ -74,7 +74,7 @@ export function startSimulator({ serverUrl, apiKeys }: SimulatorOptions) {
   startTick();
   const timer = setInterval(startTick, READING_INTERVAL_MS);
   return {
-    stop: async (): Promise<void> => {
+    stopSimulator: async (): Promise<void> => {
       clearInterval(timer);
       await pendingTick;
     },

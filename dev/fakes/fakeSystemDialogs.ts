@@ -6,7 +6,7 @@ import { waitForever } from './abortable';
 import { getFileName, isWithinDirectory } from './disk';
 import type { Launch } from './launch';
 
-const MAX_FINGER_ATTEMPT_COUNT = 3;
+const MAX_FINGERPRINT_ATTEMPT_COUNT = 3;
 
 export function createFakeBiometrics({ phone, createNativeCall }: Launch): Biometrics {
   return {
@@ -15,8 +15,11 @@ export function createFakeBiometrics({ phone, createNativeCall }: Launch): Biome
       const { sensorState, isInForeground, platform } = phone.getState();
       if (!isInForeground) return platform === 'android' ? waitForever() : 'failed';
       if (sensorState.status !== 'available') return 'failed';
-      for (let count = 0; count < MAX_FINGER_ATTEMPT_COUNT; count += 1) {
-        const attempt = await phone.prompts.finger.open({ message, rejectedAttemptCount: count });
+      for (let count = 0; count < MAX_FINGERPRINT_ATTEMPT_COUNT; count += 1) {
+        const attempt = await phone.prompts.fingerprint.requestAnswer({
+          message,
+          rejectedAttemptCount: count,
+        });
         if (attempt === 'match') return 'passed';
         if (attempt === 'cancel') return 'cancelled';
       }
@@ -26,7 +29,7 @@ export function createFakeBiometrics({ phone, createNativeCall }: Launch): Biome
 }
 
 export function createFakePermissions(launch: Launch): Permissions {
-  const { phone, createNativeCall, leaveApp, openActivity } = launch;
+  const { phone, createNativeCall, openExternalPrompt, openActivity } = launch;
   return {
     checkPermission: createNativeCall(name => {
       const { permissions, platform } = phone.getState();
@@ -42,7 +45,9 @@ export function createFakePermissions(launch: Launch): Permissions {
       phone.setPermission(name, status);
       return status;
     }),
-    openSettings: createNativeCall(() => void leaveApp(phone.prompts.settings, 'permissions')),
+    openSettings: createNativeCall(
+      () => void openExternalPrompt(phone.prompts.settings, 'permissions'),
+    ),
   };
 }
 

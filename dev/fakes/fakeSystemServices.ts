@@ -44,7 +44,7 @@ export function createFakeConnectivity({ phone, signal, watchState }: Launch): C
 }
 
 export function createFakeBackgroundWork(launch: Launch): BackgroundWork {
-  const { phone, createNativeCall, leaveApp } = launch;
+  const { phone, createNativeCall, openExternalPrompt } = launch;
   const { getState, setState } = phone;
   return {
     schedulePeriodicTask: createNativeCall(() => setState({ isPeriodicTaskScheduled: true })),
@@ -56,6 +56,8 @@ export function createFakeBackgroundWork(launch: Launch): BackgroundWork {
       setState({ foregroundServiceNotice: notice });
     }),
     stopForegroundService: createNativeCall(() => setState({ foregroundServiceNotice: null })),
-    openBatterySettings: createNativeCall(() => void leaveApp(phone.prompts.settings, 'battery')),
+    openBatterySettings: createNativeCall(
+      () => void openExternalPrompt(phone.prompts.settings, 'battery'),
+    ),
   };
 }

@@ -12,14 +12,14 @@ export function startLaunch(phone: Phone) {
   const cleanups = new Set<() => void>();
   signal.addEventListener('abort', () => cleanups.forEach(cleanup => cleanup()));
 
-  /** Makes `operation` an asynchronous native call, which never settles after termination. */
+  /** Makes `runOperation` an asynchronous native call, which never settles after termination. */
   function createNativeCall<Parameters extends unknown[], Result>(
-    operation: (...parameters: Parameters) => Result | Promise<Result>,
+    runOperation: (...parameters: Parameters) => Result | Promise<Result>,
   ): (...parameters: Parameters) => Promise<Result> {
     return async (...parameters) => {
       if (signal.aborted) return waitForever();
       try {
-        return await operation(...parameters);
+        return await runOperation(...parameters);
       } finally {
         if (signal.aborted) await waitForever();
       }
@@ -43,12 +43,15 @@ export function startLaunch(phone: Phone) {
   }
 
   /** Keeps the app in the background until `prompt` is answered. */
-  async function leaveApp<Request, Answer>(prompt: Prompt<Request, Answer>, request: Request) {
-    if (!phone.getState().isInForeground) return prompt.open(request);
+  async function openExternalPrompt<Request, Answer>(
+    prompt: Prompt<Request, Answer>,
+    request: Request,
+  ) {
+    if (!phone.getState().isInForeground) return prompt.requestAnswer(request);
     const resumeApp = () => phone.setState({ isInForeground: true });
     phone.setState({ isInForeground: false });
     cleanups.add(resumeApp);
-    return prompt.open(request).finally(() => {
+    return prompt.requestAnswer(request).finally(() => {
       cleanups.delete(resumeApp);
       resumeApp();
     });
@@ -56,7 +59,9 @@ export function startLaunch(phone: Phone) {
 
   /** Only Android reports the app as in the background while a system dialog covers it. */
   function openActivity<Request, Answer>(prompt: Prompt<Request, Answer>, request: Request) {
-    return phone.getState().platform === 'ios' ? prompt.open(request) : leaveApp(prompt, request);
+    return phone.getState().platform === 'ios'
+      ? prompt.requestAnswer(request)
+      : openExternalPrompt(prompt, request);
   }
 
   // In the preview `phone.disk` belongs to the parent frame, whose errors fail `instanceof Error`.
@@ -66,7 +71,7 @@ export function startLaunch(phone: Phone) {
     disk: createDisk(phone),
     createNativeCall,
     watchState,
-    leaveApp,
+    openExternalPrompt,
     openActivity: createNativeCall(openActivity),
   };
 }

@@ -1,9 +1,9 @@
 import { waitForever } from './abortable';
 
-/** `forward` sends the request on to the server. A rejection is a failed connection. */
+/** `forwardRequest` sends the request on to the server. A rejection is a failed connection. */
 export type Interceptor = (
   request: Request,
-  forward: () => Promise<Response>,
+  forwardRequest: () => Promise<Response>,
 ) => Response | Promise<Response>;
 
 /**
@@ -49,8 +49,8 @@ export function createFaultInterceptor(rule: FaultRule): Interceptor {
   const message = `injected fault "${fault}"`;
   let remainingCount = rule.count ?? Infinity;
 
-  return async (request, forward) => {
-    if (remainingCount === 0 || !isMatchingRequest(rule, request)) return forward();
+  return async (request, forwardRequest) => {
+    if (remainingCount === 0 || !isMatchingRequest(rule, request)) return forwardRequest();
     remainingCount -= 1;
     if (typeof fault === 'number') {
       const body = rule.body ?? { code: 'injected_fault', message, requestId: 'injected' };
@@ -58,7 +58,7 @@ export function createFaultInterceptor(rule: FaultRule): Interceptor {
     }
     if (fault === 'noResponse') return waitForever();
     if (fault === 'connectionError') throw new Error(message);
-    const response = await forward();
+    const response = await forwardRequest();
     if (fault !== 'lostResponse') return truncateBody(response, fault === 'interruptedBody');
     await response.arrayBuffer();
     throw new Error(message);

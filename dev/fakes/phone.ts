@@ -20,7 +20,7 @@ export interface NamedFile {
 
 export type SharedContent = { files: NamedFile[]; mediaType: string } | { text: string };
 
-export interface FingerRequest {
+export interface FingerprintRequest {
   message: string;
   rejectedAttemptCount: number;
 }
@@ -48,7 +48,7 @@ export function createPhone({ transport, imaging, redirectUri, state }: PhoneOpt
     /** The request is the authorization URL. The answer is the redirect URL, or `null` to cancel. */
     browser: createPrompt<string, string | null>(),
     /** Opens once for each attempt. */
-    finger: createPrompt<FingerRequest, 'match' | 'mismatch' | 'cancel'>(),
+    fingerprint: createPrompt<FingerprintRequest, 'match' | 'mismatch' | 'cancel'>(),
     permission: createPrompt<PermissionName, Exclude<PermissionStatus, 'unavailable'>>(),
     photoPicker: createPrompt<{ maxCount: number }, NamedFile[]>(),
     settings: createPrompt<'permissions' | 'battery', 'close'>(),
@@ -59,7 +59,7 @@ export function createPhone({ transport, imaging, redirectUri, state }: PhoneOpt
   /** Kills the app's process: none of its pending or later calls takes effect. */
   function terminateApp(): void {
     appProcess.abort();
-    for (const prompt of Object.values(prompts)) prompt.dismiss();
+    for (const prompt of Object.values(prompts)) prompt.dismissRequests();
     store.setState({ colorSchemeOverride: null, foregroundServiceNotice: null });
   }
 

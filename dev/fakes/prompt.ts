@@ -4,15 +4,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface Prompt<Request, Answer> {
   /** Every request so far, oldest first. */
   requests: Request[];
-  /** The request that is waiting for `respond`. */
+  /** The request that is waiting for `submitAnswers`. */
   store: StoreApi<{ openRequest: Request | null }>;
   /** Answers the open request, and queues the remaining answers for later requests. */
-  respond: (...answers: Answer[]) => void;
+  submitAnswers: (...answers: Answer[]) => void;
   /** Sets what answers when the queue is empty. With `null`, the prompt stays open. */
   setResponder: (responder: Responder<Request, Answer> | null) => void;
-  open: (request: Request) => Promise<Answer>;
+  requestAnswer: (request: Request) => Promise<Answer>;
   /** Closes the prompt without an answer. */
-  dismiss: () => void;
+  dismissRequests: () => void;
 }
 
 type Responder<Request, Answer> = (request: Request) => Answer | Promise<Answer>;
@@ -32,7 +32,7 @@ export function createPrompt<Request, Answer>(): Prompt<Request, Answer> {
   return {
     requests,
     store,
-    respond: (...answers) => {
+    submitAnswers: (...answers) => {
       for (const answer of answers) {
         const [waiter, ...laterWaiters] = waiters;
         if (waiter) waiter.resolve(answer);
@@ -43,13 +43,13 @@ export function createPrompt<Request, Answer>(): Prompt<Request, Answer> {
     setResponder: nextResponder => {
       responder = nextResponder;
     },
-    open: async request => {
+    requestAnswer: async request => {
       requests.push(request);
       const queued = queue.shift();
       if (queued) return queued.answer;
       if (responder) return responder(request);
       return new Promise(resolve => setWaiters([...waiters, { request, resolve }]));
     },
-    dismiss: () => setWaiters([]),
+    dismissRequests: () => setWaiters([]),
   };
 }

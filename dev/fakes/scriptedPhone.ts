@@ -23,7 +23,7 @@ export function createScriptedPhone(transport: Transport, state?: Partial<PhoneS
   const phone = createPhone({ transport, imaging, redirectUri: OAUTH_CLIENT.redirect_uri, state });
   const { prompts } = phone;
   prompts.browser.setResponder(() => null);
-  prompts.finger.setResponder(() => 'match');
+  prompts.fingerprint.setResponder(() => 'match');
   prompts.permission.setResponder(() => 'granted');
   prompts.photoPicker.setResponder(() => []);
   prompts.settings.setResponder(() => 'close');

@@ -1,5 +1,5 @@
+import { pressControl } from './controls';
 import { renderApp } from './renderApp';
-import { pressControl } from './reportScreens';
 import type { TestOptions } from './startServices';
 
 /** Renders the app, completes a sync, and shows the documents of "Main pool". */

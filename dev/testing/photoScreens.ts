@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openReport, pressControl } from './reportScreens';
+import { pressControl } from './controls';
+import { openReport } from './reportScreens';
 import type { TestOptions } from './startServices';
 
 /** Opens the camera of the empty report R-1. */

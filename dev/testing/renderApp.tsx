@@ -39,10 +39,10 @@ export async function renderApp(options: TestOptions = {}) {
     app.phone.terminateApp();
     view.unmount();
     await whileTerminated?.();
-    const launch = await app.relaunch();
+    const launch = await app.relaunchApp();
     view = render(<App services={launch.services} />);
     return launch;
   }
 
-  return { ...app, relaunch: relaunchApp };
+  return { ...app, relaunchApp };
 }

@@ -45,5 +45,5 @@ export async function startServices(options: TestOptions = {}) {
   const { services } = await launchApp();
   if (isSignedIn) await signInOrThrow(services);
   const session = services.sessionManager.getSession();
-  return { phone, server, services, session, relaunch: launchApp };
+  return { phone, server, services, session, relaunchApp: launchApp };
 }

@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { createApiClient } from '../../dev/demo/apiClient';
 import { runSql } from '../../dev/scripts/postgres';
 import { createFactories } from './factories';
-import type { StackAddresses } from './globalSetup';
+import type { StackAddresses } from './stack';
 
 export type Organization = Awaited<ReturnType<typeof createOrganization>>;
 

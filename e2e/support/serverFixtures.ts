@@ -1,7 +1,7 @@
 import { test as base } from '@playwright/test';
 import { createCliRunner } from '../../dev/scripts/apiServer';
 import { createProcessGroup } from '../../dev/scripts/processGroup';
-import type { StackAddresses } from './globalSetup';
+import type { StackAddresses } from './stack';
 import { createOrganization, type Organization } from './organization';
 
 interface TestFixtures {

@@ -2,14 +2,14 @@ import { eq } from 'drizzle-orm';
 import type { Transaction } from './database';
 import { settings } from './schema';
 
-/** Defines a value in the user's database. `read` resolves with null until it is written. */
+/** Defines a value in the user's database. `readValue` resolves with null until it is written. */
 export function defineSetting<Value extends NonNullable<unknown>>(key: string) {
   return {
-    read: async (transaction: Transaction): Promise<Value | null> => {
+    readValue: async (transaction: Transaction): Promise<Value | null> => {
       const row = await transaction.select().from(settings).where(eq(settings.key, key)).get();
       return row ? (row.value as Value) : null;
     },
-    write: async (transaction: Transaction, value: Value): Promise<void> => {
+    writeValue: async (transaction: Transaction, value: Value): Promise<void> => {
       await transaction
         .insert(settings)
         .values({ key, value })

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openReport, pressControl } from '../../dev/testing/reportScreens';
+import { pressControl } from '../../dev/testing/controls';
+import { openReport } from '../../dev/testing/reportScreens';
 import { getStoredQueryKey } from '../services/resources/queryCache';
 
 async function checkFirstItem() {

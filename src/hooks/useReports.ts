@@ -1,10 +1,10 @@
 import { countReports } from '../database/reportRepository';
 import type { ReportFilter } from '../networking/api';
 import { readUnsentWork, type UnsentWork } from '../services/outbox/unsentWork';
-import { getSensorSnapshotResource } from '../services/reports/sensorSnapshot';
-import { readUnsentSubjects } from '../services/reports/unsentSubjects';
+import { readUnsentSubjects } from '../services/outbox/unsentSubjects';
 import { getReportListResource } from '../services/resources/reportListResource';
 import { getReportResource } from '../services/resources/reportResource';
+import { getSensorSnapshotResource } from '../services/resources/systemResources';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { usePagedQuery } from './usePagedQuery';
 import { useStoredQuery, type RefreshOptions } from './useStoredQuery';

@@ -61,7 +61,7 @@ export function useStoredQuery<Data>(
   const session = useSession();
   const isOnline = useIsOnline();
   const isEnabled = useIsScreenActive() && isRefreshEnabled;
-  const storedQuery = useDatabaseQuery(resource.key, resource.read, rowLimit);
+  const storedQuery = useDatabaseQuery(resource.key, resource.readData, rowLimit);
   const refreshQuery = useInfiniteQuery({
     queryKey: getRefreshQueryKey(resource.key),
     queryFn: ({ pageParam }) => refreshResource(session, resource, pageParam),

@@ -3,9 +3,9 @@ import { ApiError, isRejection } from './errors';
 import type { HttpClient } from './httpClient';
 import { createAuthorizationHeaders, exchangeRefreshToken, type Tokens } from './publicApi';
 
-/** Calls `request` with the Authorization header. After a 401, refreshes and calls it once more. */
+/** Calls `sendRequest` with the Authorization header. After a 401, refreshes and calls it once more. */
 export type Authorizer = <Result>(
-  request: (headers: Record<string, string>) => Promise<Result>,
+  sendRequest: (headers: Record<string, string>) => Promise<Result>,
 ) => Promise<Result>;
 
 interface AuthorizerOptions {
@@ -31,14 +31,14 @@ export function createAuthorizer(options: AuthorizerOptions): Authorizer {
     }
   });
 
-  return async request => {
+  return async sendRequest => {
     const sentTokens = tokens;
     try {
-      return await request(createAuthorizationHeaders(sentTokens));
+      return await sendRequest(createAuthorizationHeaders(sentTokens));
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 401)) throw error;
       if (tokens === sentTokens) await refreshTokens();
-      return request(createAuthorizationHeaders(tokens));
+      return sendRequest(createAuthorizationHeaders(tokens));
     }
   };
 }

@@ -5,8 +5,8 @@ import { ConnectionError, isNotFoundError, isRejection } from './errors';
 import { createHttpClient } from './httpClient';
 import { checkServerHealth } from './publicApi';
 
-function createClient(respond, options = {}) {
-  const phone = createScriptedPhone(respond);
+function createClient(handleRequest, options = {}) {
+  const phone = createScriptedPhone(handleRequest);
   const httpAdapter = createFakeHttpAdapter(startLaunch(phone));
   const client = createHttpClient({ serverUrl: 'https://doseline.test', httpAdapter, ...options });
   const requestSystems = () => client.sendRequest({ method: 'GET', path: '/systems' });

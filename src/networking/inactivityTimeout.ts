@@ -1,13 +1,13 @@
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 /**
- * Runs `request` with a signal that aborts after `timeoutMs` without a call of `restartTimer`, or
+ * Runs `sendRequest` with a signal that aborts after `timeoutMs` without a call of `restartTimer`, or
  * when one of `parentSignals` aborts.
  */
 export async function runWithInactivityTimeout<Result>(
   timeoutMs: number,
   parentSignals: (AbortSignal | undefined)[],
-  request: (signal: AbortSignal, restartTimer: () => void) => Promise<Result>,
+  sendRequest: (signal: AbortSignal, restartTimer: () => void) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
@@ -23,7 +23,7 @@ export async function runWithInactivityTimeout<Result>(
     signal?.addEventListener('abort', abortRequest);
   }
   try {
-    return await request(controller.signal, restartTimer);
+    return await sendRequest(controller.signal, restartTimer);
   } finally {
     clearTimeout(timer);
     for (const signal of parentSignals) signal?.removeEventListener('abort', abortRequest);

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../dev/testing/renderApp';
+import { findServerReport } from '../../dev/testing/serverReports';
 import { App } from '../App';
 
 const findHome = () => screen.findByRole('tab', { name: 'Settings' });
@@ -11,17 +12,17 @@ async function launchLockedApp(preparePhone) {
   const app = await renderApp();
   await findHome();
   await app.services.preferences.setState({ biometricLock: 'on' });
-  const launch = await app.relaunch(() => preparePhone(app.phone));
+  const launch = await app.relaunchApp(() => preparePhone(app.phone));
   return { ...app, ...launch };
 }
 
 describe('the biometric lock', () => {
   it('renders nothing of the session until the check passes', async () => {
-    const { phone } = await launchLockedApp(phone => phone.prompts.finger.setResponder(null));
-    await waitFor(() => expect(phone.prompts.finger.requests).toHaveLength(1));
+    const { phone } = await launchLockedApp(phone => phone.prompts.fingerprint.setResponder(null));
+    await waitFor(() => expect(phone.prompts.fingerprint.requests).toHaveLength(1));
     expect(queryHome()).toBeNull();
 
-    phone.prompts.finger.respond('match');
+    phone.prompts.fingerprint.submitAnswers('match');
 
     expect(await findHome()).toBeOnTheScreen();
   });
@@ -39,7 +40,7 @@ describe('the biometric lock', () => {
     const { phone, services } = await launchLockedApp(() => {});
     await findHome();
     screen.unmount();
-    phone.prompts.finger.respond('cancel');
+    phone.prompts.fingerprint.submitAnswers('cancel');
 
     render(<App services={services} />);
 
@@ -49,7 +50,7 @@ describe('the biometric lock', () => {
   it("offers another attempt, under the sensor's name, after a cancelled prompt", async () => {
     await launchLockedApp(phone => {
       phone.setState({ sensorState: { status: 'available', type: 'faceId' } });
-      phone.prompts.finger.respond('cancel');
+      phone.prompts.fingerprint.submitAnswers('cancel');
     });
 
     await pressButton('Unlock with Face ID');
@@ -60,7 +61,7 @@ describe('the biometric lock', () => {
   it('allows another attempt after three failures with no connection', async () => {
     await launchLockedApp(phone => {
       phone.setState({ networkMode: 'offline' });
-      phone.prompts.finger.respond('mismatch', 'mismatch', 'mismatch');
+      phone.prompts.fingerprint.submitAnswers('mismatch', 'mismatch', 'mismatch');
     });
     await screen.findByText('No connection – try again');
 
@@ -72,7 +73,7 @@ describe('the biometric lock', () => {
   it('stays locked when the sensor is unavailable and the hosted page is cancelled', async () => {
     const { services } = await launchLockedApp(phone => {
       phone.setState({ sensorState: { status: 'unavailable' } });
-      phone.prompts.browser.respond(null);
+      phone.prompts.browser.submitAnswers(null);
     });
 
     await screen.findByText(/^The sensor is not available/);
@@ -82,18 +83,18 @@ describe('the biometric lock', () => {
   });
 
   it('requires the password after fingerprints were removed, even once a new one is enrolled', async () => {
-    const { phone, relaunch } = await launchLockedApp(phone => {
+    const { phone, relaunchApp } = await launchLockedApp(phone => {
       phone.setState({ sensorState: { status: 'notEnrolled' } });
-      phone.prompts.browser.respond(null, null);
+      phone.prompts.browser.submitAnswers(null, null);
     });
     await screen.findByText(/were removed/);
 
-    const { services } = await relaunch(() =>
+    const { services } = await relaunchApp(() =>
       phone.setState({ sensorState: { status: 'available', type: 'fingerprint' } }),
     );
 
     await screen.findByText(/were removed/);
-    expect(phone.prompts.finger.requests).toEqual([]);
+    expect(phone.prompts.fingerprint.requests).toEqual([]);
     await pressButton('Sign in');
     await findHome();
     expect(services.preferences.getState().biometricLock).toBe('off');
@@ -151,6 +152,6 @@ it('keeps the findings that are being typed when the session expires', async () 
 
   await pressButton('Sign in');
 
-  const report = server.data.reports.find(({ id }) => id === 'R-1');
+  const report = findServerReport(server, 'R-1');
   await waitFor(() => expect(report.findings).toBe('Valve leaks'));
 });

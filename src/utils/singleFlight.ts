@@ -1,8 +1,8 @@
-/** Returns a function whose concurrent callers share one run of `task`. */
-export function createSingleFlight<Result>(task: () => Promise<Result>): () => Promise<Result> {
+/** Returns a function whose concurrent callers share one run of `runTask`. */
+export function createSingleFlight<Result>(runTask: () => Promise<Result>): () => Promise<Result> {
   let pendingResult: Promise<Result> | null = null;
   return () => {
-    pendingResult ??= task().finally(() => {
+    pendingResult ??= runTask().finally(() => {
       pendingResult = null;
     });
     return pendingResult;

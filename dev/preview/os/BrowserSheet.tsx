@@ -9,11 +9,11 @@ import { SystemSheet } from './SystemSheet';
 export function BrowserSheet({ phone, url }: { phone: Phone; url: string }) {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [isLoaded, setIsLoaded] = useState(false);
-  const { respond } = phone.prompts.browser;
+  const { submitAnswers } = phone.prompts.browser;
 
   function handleLoad(): void {
     const currentUrl = frameRef.current?.contentDocument?.URL;
-    if (currentUrl?.startsWith(phone.redirectUri)) respond(currentUrl);
+    if (currentUrl?.startsWith(phone.redirectUri)) submitAnswers(currentUrl);
     setIsLoaded(true);
   }
 
@@ -27,7 +27,7 @@ export function BrowserSheet({ phone, url }: { phone: Phone; url: string }) {
   }
 
   return (
-    <SystemSheet title={new URL(url).host} isFullHeight onClose={() => respond(null)}>
+    <SystemSheet title={new URL(url).host} isFullHeight onClose={() => submitAnswers(null)}>
       {phone.network.isServerReachable() ? (
         <iframe ref={frameRef} title="Sign-in page" src={url} onLoad={handleLoad} />
       ) : (

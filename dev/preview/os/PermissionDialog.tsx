@@ -5,7 +5,7 @@ import { Glyph } from '../Glyph';
 const PURPOSES = { camera: 'take pictures', notifications: 'send you notifications' };
 
 export function PermissionDialog({ phone, name }: { phone: Phone; name: PermissionName }) {
-  const { respond, requests } = phone.prompts.permission;
+  const { submitAnswers, requests } = phone.prompts.permission;
   // Android stops asking after the second refusal.
   const isRepeated = requests.filter(request => request === name).length > 1;
 
@@ -16,10 +16,10 @@ export function PermissionDialog({ phone, name }: { phone: Phone; name: Permissi
         <p>
           Allow <strong>Doseline</strong> to {PURPOSES[name]}?
         </p>
-        <button className="button" onClick={() => respond('granted')}>
+        <button className="button" onClick={() => submitAnswers('granted')}>
           Allow
         </button>
-        <button className="button" onClick={() => respond(isRepeated ? 'blocked' : 'denied')}>
+        <button className="button" onClick={() => submitAnswers(isRepeated ? 'blocked' : 'denied')}>
           Don’t allow
         </button>
       </div>

@@ -19,7 +19,7 @@ export function PhotoPickerSheet({ phone, maxCount }: { phone: Phone; maxCount: 
   function submitFiles(files: Promise<NamedFile>[]): void {
     if (isReading) return;
     setIsReading(true);
-    void Promise.all(files).then(phone.prompts.photoPicker.respond);
+    void Promise.all(files).then(phone.prompts.photoPicker.submitAnswers);
   }
 
   function toggleScene(index: number): void {

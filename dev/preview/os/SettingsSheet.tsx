@@ -10,7 +10,7 @@ export function SettingsSheet({ phone }: { phone: Phone }) {
     <SystemSheet
       title="Device settings"
       isFullHeight
-      onClose={() => phone.prompts.settings.respond('close')}>
+      onClose={() => phone.prompts.settings.submitAnswers('close')}>
       {PERMISSION_LABELS.map(([name, label]) => (
         <label key={name} className="sheet-row">
           <span>{label}</span>

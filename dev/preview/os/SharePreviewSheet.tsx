@@ -10,7 +10,7 @@ function saveFile({ name, bytes }: NamedFile, type: string): void {
 
 export function SharePreviewSheet({ phone, content }: { phone: Phone; content: SharedContent }) {
   return (
-    <SystemSheet title="Share" onClose={() => phone.prompts.share.respond('close')}>
+    <SystemSheet title="Share" onClose={() => phone.prompts.share.submitAnswers('close')}>
       {'text' in content ? (
         <p className="sheet-row shared-text">{content.text}</p>
       ) : (

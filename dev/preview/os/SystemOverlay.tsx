@@ -12,9 +12,9 @@ import { usePrompt } from './usePrompt';
 
 /** Whatever the OS shows over the app: a dialog, or the home screen. */
 export function SystemOverlay({ phone }: { phone: Phone }) {
-  const { browser, finger, permission, photoPicker, settings, share } = phone.prompts;
+  const { browser, fingerprint, permission, photoPicker, settings, share } = phone.prompts;
   const browserUrl = usePrompt(browser);
-  const fingerRequest = usePrompt(finger);
+  const fingerprintRequest = usePrompt(fingerprint);
   const permissionName = usePrompt(permission);
   const pickerRequest = usePrompt(photoPicker);
   const settingsPage = usePrompt(settings);
@@ -22,7 +22,7 @@ export function SystemOverlay({ phone }: { phone: Phone }) {
   const isInForeground = useStore(phone, state => state.isInForeground);
 
   if (browserUrl) return <BrowserSheet phone={phone} url={browserUrl} />;
-  if (fingerRequest) return <FingerprintSheet phone={phone} request={fingerRequest} />;
+  if (fingerprintRequest) return <FingerprintSheet phone={phone} request={fingerprintRequest} />;
   if (permissionName) return <PermissionDialog phone={phone} name={permissionName} />;
   if (pickerRequest) return <PhotoPickerSheet phone={phone} maxCount={pickerRequest.maxCount} />;
   if (settingsPage) return <SettingsSheet phone={phone} />;

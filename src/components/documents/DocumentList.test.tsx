@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../../../dev/testing/controls';
 import { putDocument } from '../../../dev/testing/documents';
 import { openDocumentList, pressDocumentMenuItem } from '../../../dev/testing/documentScreens';
-import { pressControl } from '../../../dev/testing/reportScreens';
 
 const MANUAL_TITLE = 'Operating manual';
 const MANUAL_PATH = '/documents/S-100-manual/file';

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openReportList, pressControl } from '../../../dev/testing/reportScreens';
-import { readOutbox } from '../../../dev/testing/storedData';
+import { pressControl } from '../../../dev/testing/controls';
+import { readOutbox } from '../../../dev/testing/outbox';
+import { openReportList } from '../../../dev/testing/reportScreens';
 
 async function openSheetOffline() {
   const app = await openReportList();

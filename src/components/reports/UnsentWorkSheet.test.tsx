@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openReportList, pressControl } from '../../../dev/testing/reportScreens';
+import { pressControl } from '../../../dev/testing/controls';
+import { openReportList } from '../../../dev/testing/reportScreens';
 
 it.each([
   ['Retry', 'Alex Morgan'],

@@ -6,7 +6,7 @@ import { useReport, useUnsentSubjects } from '../../hooks/useReports';
 import { SAVE_FAILURE_MESSAGE } from '../../hooks/useSaveFailureSnackbar';
 import { useSession } from '../../hooks/useSession';
 import { useSystem } from '../../hooks/useSystems';
-import type { UnsentAcknowledgement, UnsentReport } from '../../services/reports/unsentSubjects';
+import type { UnsentAcknowledgement, UnsentReport } from '../../services/outbox/unsentSubjects';
 import { getAlarmTitle } from '../alarms/alarmDisplay';
 import { BottomSheet, useCloseSheet, type BottomSheetProps } from '../BottomSheet';
 import { Icon } from '../Icon';

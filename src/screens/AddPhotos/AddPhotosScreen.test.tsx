@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { createJpeg, readJpegLabel } from '../../../dev/fakes/syntheticImages';
+import { pressControl } from '../../../dev/testing/controls';
 import { openCamera, takePhotos } from '../../../dev/testing/photoScreens';
-import { openReport, pressControl } from '../../../dev/testing/reportScreens';
+import { openReport } from '../../../dev/testing/reportScreens';
 
 const DAMAGED_FILE = { name: 'damaged.jpg', bytes: new Uint8Array(100) };
 
@@ -19,7 +20,7 @@ function listUploads({ server }) {
 
 async function openLibrary(pickedFiles) {
   const app = await openReport('R-1');
-  app.phone.prompts.photoPicker.respond(pickedFiles);
+  app.phone.prompts.photoPicker.submitAnswers(pickedFiles);
   await pressControl('Add photo');
   await pressControl('Photo library');
   return app;
@@ -55,13 +56,13 @@ it('leaves out the frames that were deleted in the strip or in the review', asyn
 });
 
 it('offers a photo and its caption again after the app was terminated', async () => {
-  const { session, relaunch } = await openCamera();
+  const { session, relaunchApp } = await openCamera();
   await takePhotos(1);
   await pressControl('Next, 1 photo');
   fireEvent.changeText(await findCaptionInput(), 'Scored seat');
   await session.database.runTransaction(async () => {});
 
-  await relaunch();
+  await relaunchApp();
   await pressControl(/^Reports/, 'tab');
   await pressControl(/^Quarterly service,/);
   await pressControl('Review');
@@ -83,10 +84,10 @@ it('shares the photos of a report that was submitted elsewhere meanwhile', async
 });
 
 it('offers the photos of a removed report as unsent work', async () => {
-  const { server, relaunch } = await openCamera();
+  const { server, relaunchApp } = await openCamera();
   await takePhotos(1);
   server.data.reports = server.data.reports.filter(report => report.id !== 'R-1');
-  const { session } = await relaunch();
+  const { session } = await relaunchApp();
   await session.sync.syncAfterRunning();
 
   await pressControl('1 photo not attached');

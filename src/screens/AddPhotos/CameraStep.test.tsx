@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../../dev/testing/controls';
 import { findReadyShutter, openCamera, takePhotos } from '../../../dev/testing/photoScreens';
-import { pressControl } from '../../../dev/testing/reportScreens';
 
 it('asks for the camera permission on first use only', async () => {
   const { phone } = await openCamera();
@@ -19,7 +19,7 @@ it.each(['android', 'ios'])(
   async platform => {
     const { phone } = await openCamera({
       phoneState: { platform },
-      beforeLaunch: app => app.phone.prompts.permission.respond('denied'),
+      beforeLaunch: app => app.phone.prompts.permission.submitAnswers('denied'),
     });
     await screen.findByText('Camera access is off');
     phone.prompts.settings.setResponder(() => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { like } from 'drizzle-orm';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
+import { pressControl } from '../../../dev/testing/controls';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/reportScreens';
 import { responses } from '../../database/schema';
 import { HOUR_MS } from '../../utils/durations';
 import { formatTimeOfDay } from '../../utils/timeFormat';
@@ -21,13 +21,13 @@ async function openSyncedMonitoring() {
 
 /** Sets the age of the responses that match `keyPattern`, and relaunches with no server response. */
 async function relaunchWithAge(ageMs, { keyPattern = '%', networkMode = 'unresponsive' } = {}) {
-  const { phone, session, relaunch } = await openSyncedMonitoring();
+  const { phone, session, relaunchApp } = await openSyncedMonitoring();
   const refreshedAt = Date.now() - ageMs;
   phone.setState({ networkMode });
   await session.database.runTransaction(transaction =>
     transaction.update(responses).set({ refreshedAt }).where(like(responses.key, keyPattern)),
   );
-  await relaunch();
+  await relaunchApp();
   return refreshedAt;
 }
 
@@ -105,8 +105,8 @@ it.each([
 
 it("stays live when a response corrects the phone's clock by 2 h", async () => {
   const { phone, server, session } = await openSyncedMonitoring();
-  phone.network.addInterceptor(async (request, forward) => {
-    const response = await forward(request);
+  phone.network.addInterceptor(async (request, forwardRequest) => {
+    const response = await forwardRequest();
     response.headers.set('Date', new Date(Date.now() - 2 * HOUR_MS).toUTCString());
     return response;
   });

@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
-import { openReport, openReportList, pressControl } from '../../../dev/testing/reportScreens';
-import { queuePhoto } from '../../../dev/testing/storedData';
+import { pressControl } from '../../../dev/testing/controls';
+import { queuePhoto } from '../../../dev/testing/outbox';
+import { openReport, openReportList } from '../../../dev/testing/reportScreens';
+import { findServerReport } from '../../../dev/testing/serverReports';
 import { listEntries, updateEntry } from '../../database/outboxRepository';
 import { RETRIES_EXHAUSTED } from '../../services/outbox/ordering';
 
@@ -85,9 +87,9 @@ it('says that it shows the thumbnail while offline', async () => {
 });
 
 it('loads a photo that is not on the phone once the connection returns', async () => {
-  const { phone, getServerReport } = await openReportList();
+  const { phone, server } = await openReportList();
   phone.setState({ networkMode: 'offline' });
-  await pressControl(new RegExp(`^${getServerReport('R-6').title},`));
+  await pressControl(new RegExp(`^${findServerReport(server, 'R-6').title},`));
   await screen.findByRole('button', { name: /^Photo 1,.*Not on this phone$/ });
 
   phone.setState({ networkMode: 'online' });

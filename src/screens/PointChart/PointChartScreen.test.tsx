@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
+import { pressControl } from '../../../dev/testing/controls';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/reportScreens';
 import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
 
 const POINT_ID = 'S-100-redox';

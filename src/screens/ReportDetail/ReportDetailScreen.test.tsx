@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
 import { unlistSystem } from '../../../dev/testing/archivedSystem';
-import { openReport, pressControl, typeFindings } from '../../../dev/testing/reportScreens';
-import { readOutbox, readStoredReport } from '../../../dev/testing/storedData';
+import { pressControl } from '../../../dev/testing/controls';
+import { readOutbox } from '../../../dev/testing/outbox';
+import { openReport, typeFindings } from '../../../dev/testing/reportScreens';
+import { readStoredReport } from '../../../dev/testing/storedData';
 
 it.each([
   ['a viewer', 'R-3', DEMO_LOGINS.viewer],

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
-import { openReportList, pressControl } from '../../../dev/testing/reportScreens';
-import { queuePhoto } from '../../../dev/testing/storedData';
+import { pressControl } from '../../../dev/testing/controls';
+import { queuePhoto } from '../../../dev/testing/outbox';
+import { openReportList } from '../../../dev/testing/reportScreens';
 
 it('combines the status and type filters, and counts within the type', async () => {
   await openReportList();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl } from '../../../dev/testing/controls';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/reportScreens';
 
 const FOREIGN_MESSAGE = 'This system is not in your account';
 

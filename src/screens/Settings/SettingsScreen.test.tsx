@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { queuePhoto } from '../../../dev/testing/outbox';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { queuePhoto } from '../../../dev/testing/storedData';
 import { updateDraftPhotos } from '../../services/photos/draftRecords';
 
 const BLOCKED_MESSAGE = 'Blocked in your device settings';
@@ -28,7 +28,7 @@ it('shows the account with its organisation and role', async () => {
 
 it('leaves fingerprint sign-in off when the confirming check fails', async () => {
   const { phone } = await openSettings();
-  phone.prompts.finger.respond('mismatch', 'mismatch', 'mismatch');
+  phone.prompts.fingerprint.submitAnswers('mismatch', 'mismatch', 'mismatch');
 
   await pressControl('switch', /Fingerprint/);
 
@@ -52,7 +52,7 @@ it('turns fingerprint sign-in off when the fingerprints are removed while the ap
 
 it('leaves notifications off and links to the device settings after a refusal', async () => {
   const { phone } = await openSettings();
-  phone.prompts.permission.respond('blocked');
+  phone.prompts.permission.submitAnswers('blocked');
 
   await pressControl('switch', /Notifications/);
   await screen.findByText(BLOCKED_MESSAGE);

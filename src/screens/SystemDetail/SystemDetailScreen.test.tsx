@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
+import { pressControl } from '../../../dev/testing/controls';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/reportScreens';
 
 async function openMainPool(options) {
   const app = await renderApp(options);

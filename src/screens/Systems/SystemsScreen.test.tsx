@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
+import { pressControl } from '../../../dev/testing/controls';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/reportScreens';
 import { HOUR_MS } from '../../utils/durations';
 
 const login = DEMO_LOGINS.secondOrganization;
@@ -115,8 +115,8 @@ it("measures ages by the server's clock when the phone is 2 h ahead", async () =
     login,
     beforeLaunch: ({ phone, server }) => {
       server.data.systems.forEach(system => (system.lastSeenAt = getServerDate().toISOString()));
-      phone.network.addInterceptor(async (request, forward) => {
-        const response = await forward(request);
+      phone.network.addInterceptor(async (request, forwardRequest) => {
+        const response = await forwardRequest();
         response.headers.set('Date', getServerDate().toUTCString());
         return response;
       });

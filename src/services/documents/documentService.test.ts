@@ -39,9 +39,9 @@ const countFileRequests = phone =>
 
 /** Runs `action` while the first request for a file is in flight. A rejection fails the request. */
 function interceptFirstTransfer(phone, action) {
-  const removeInterceptor = phone.network.addInterceptor(async (request, forward) => {
-    if (!request.url.includes('/documents/')) return forward();
-    const response = await forward();
+  const removeInterceptor = phone.network.addInterceptor(async (request, forwardRequest) => {
+    if (!request.url.includes('/documents/')) return forwardRequest();
+    const response = await forwardRequest();
     removeInterceptor();
     await action();
     return response;
@@ -57,11 +57,11 @@ it.each([
   ['the OS clears the cache directory', phone => phone.disk.clearCacheDirectory()],
   ['iOS moves the app container', phone => phone.moveAppContainer()],
 ])('opens a download offline after %s', async (_, changeDisk) => {
-  const { phone, document, relaunch } = await startWithDownload();
+  const { phone, document, relaunchApp } = await startWithDownload();
   phone.setState({ networkMode: 'offline' });
 
   changeDisk(phone);
-  const { session } = await relaunch();
+  const { session } = await relaunchApp();
 
   await waitForStatus(session, document, 'available');
   expect(await readDocument(phone, session, document)).toBe('version 1');
@@ -207,13 +207,13 @@ it('replaces a download in the background task once its list is an hour old', as
 });
 
 async function startWithInterruptedReplacement() {
-  const { phone, server, session, relaunch } = await startWithDownload();
+  const { phone, server, session, relaunchApp } = await startWithDownload();
   const removeFault = injectFault(phone, 'interruptedBody');
   const newVersion = putDocument(server, 'D-0', 'version 2');
   await session.sync.syncAfterRunning();
   await waitForStatus(session, newVersion, 'failed');
   removeFault();
-  return { phone, newVersion, relaunch };
+  return { phone, newVersion, relaunchApp };
 }
 
 it('deletes the outdated file although its replacement was interrupted', async () => {
@@ -223,9 +223,9 @@ it('deletes the outdated file although its replacement was interrupted', async (
 });
 
 it('completes an interrupted replacement after a restart', async () => {
-  const { newVersion, relaunch } = await startWithInterruptedReplacement();
+  const { newVersion, relaunchApp } = await startWithInterruptedReplacement();
 
-  const { session } = await relaunch();
+  const { session } = await relaunchApp();
 
   await waitForStatus(session, newVersion, 'available');
 });

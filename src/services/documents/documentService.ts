@@ -52,7 +52,7 @@ export function createDocumentService(context: SessionContext) {
     for (const systemId of new Set(listDownloads().map(({ document }) => document.systemId))) {
       if (!connection.isOnline()) return;
       const resource = getDocumentListResource(systemId);
-      const list = await database.runTransaction(resource.read);
+      const list = await database.runTransaction(resource.readData);
       const isExpired = list && context.clock.getTime() - list.refreshedAt > MAX_LIST_AGE_MS;
       if (isExpired) await refreshResource(context, resource);
     }

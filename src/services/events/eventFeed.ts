@@ -21,18 +21,20 @@ export function createEventFeed(
 ) {
   const listeners = new Set<EventListener>();
   const mutex = new Mutex();
-  const readCursor = () => database.runTransaction(cursorSetting.read);
+  const readCursor = () => database.runTransaction(cursorSetting.readValue);
 
   /** Of concurrent reads from one `cursor`, only the first is delivered. */
   function advanceCursor(
     cursor: string | null,
     nextCursor: string,
-    deliver?: () => Promise<unknown>,
+    deliverEvents?: () => Promise<unknown>,
   ) {
     return mutex.runExclusive(async () => {
       if (nextCursor === cursor || (await readCursor()) !== cursor) return;
-      await deliver?.();
-      await database.runTransaction(transaction => cursorSetting.write(transaction, nextCursor));
+      await deliverEvents?.();
+      await database.runTransaction(transaction =>
+        cursorSetting.writeValue(transaction, nextCursor),
+      );
     });
   }
 

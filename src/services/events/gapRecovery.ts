@@ -14,7 +14,7 @@ const RETRY_DELAY_MS = 30_000;
 const hasGapSetting = defineSetting<boolean>('hasEventGap');
 
 async function countActiveAlarms(transaction: Transaction): Promise<number> {
-  const list = await getSystemListResource().read(transaction);
+  const list = await getSystemListResource().readData(transaction);
   const systemIds = list?.data.map(system => system.id) ?? [];
   return (await listActiveAlarmIds(transaction, { systemIds })).length;
 }
@@ -23,10 +23,10 @@ async function countActiveAlarms(transaction: Transaction): Promise<number> {
 export function createGapRecovery(context: SessionContext, sync: SyncScheduler) {
   const { database, signal } = context;
   const saveHasGap = (hasGap: boolean) =>
-    database.runTransaction(transaction => hasGapSetting.write(transaction, hasGap));
+    database.runTransaction(transaction => hasGapSetting.writeValue(transaction, hasGap));
 
   const recoverIfNeeded = createCoalescedTask(async () => {
-    if (!(await database.runTransaction(hasGapSetting.read))) return;
+    if (!(await database.runTransaction(hasGapSetting.readValue))) return;
     if (!(await sync.syncAfterRunning())) return waitForDelay(RETRY_DELAY_MS, signal);
     const alarmCount = await database.runTransaction(countActiveAlarms);
     if (alarmCount > 0) {

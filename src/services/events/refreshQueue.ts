@@ -29,7 +29,8 @@ export function createRefreshQueue(
   const { database, signal, reportFailure } = context;
   const { delayPerSubjectMs, delayAfterSyncMs } = options.rateLimit;
   const setting = defineSetting<[subjectId: string, lastEventId: string][]>(options.settingKey);
-  const readEntries = async (transaction: Transaction) => new Map(await setting.read(transaction));
+  const readEntries = async (transaction: Transaction) =>
+    new Map(await setting.readValue(transaction));
 
   async function enqueueSubjects(transaction: Transaction, events: FeedEvent[]): Promise<void> {
     if (!events.some(options.getSubjectId)) return;
@@ -41,7 +42,7 @@ export function createRefreshQueue(
       entries.set(subjectId, event.id);
     }
     // The newest subjects suffice to require a sync, which refreshes the older ones too.
-    await setting.write(transaction, [...entries].slice(-(MAX_BATCH_SIZE + 1)));
+    await setting.writeValue(transaction, [...entries].slice(-(MAX_BATCH_SIZE + 1)));
   }
 
   /** Resolves with the delay that must precede the next scheduled batch. */
@@ -54,7 +55,7 @@ export function createRefreshQueue(
 
     await database.runTransaction(async transaction => {
       const entries = [...(await readEntries(transaction))];
-      await setting.write(
+      await setting.writeValue(
         transaction,
         entries.filter(([subjectId, eventId]) => batch.get(subjectId) !== eventId),
       );

@@ -1,5 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { startNotifiedServices, waitForLongPoll } from '../../../dev/testing/eventFeed';
+import { findServerReport } from '../../../dev/testing/serverReports';
 import { readStoredData, readStoredReport } from '../../../dev/testing/storedData';
 import { addTestCleanup } from '../../../dev/testing/testCleanup';
 import { waitUntil } from '../../../dev/testing/waitUntil';
@@ -17,7 +18,7 @@ async function readListedSystem(session, systemId) {
 }
 
 function createServerReport(server, reportId) {
-  server.data.reports.push({ ...server.data.reports.find(({ id }) => id === 'R-1'), id: reportId });
+  server.data.reports.push({ ...findServerReport(server, 'R-1'), id: reportId });
   server.appendEvent({ type: 'report_created', systemId: 'S-100', reportId });
 }
 
@@ -33,8 +34,8 @@ it("stores an event's status in the list and the system without a request", asyn
 
 it("keeps an event's status when an older response arrives after it", async () => {
   const app = await startNotifiedServices();
-  app.phone.network.addInterceptor(async (request, forward) => {
-    const response = await forward();
+  app.phone.network.addInterceptor(async (request, forwardRequest) => {
+    const response = await forwardRequest();
     if (request.url.endsWith('/systems')) {
       app.server.appendEvent(STATUS_EVENT);
       await waitForLongPoll(app);
@@ -42,7 +43,7 @@ it("keeps an event's status when an older response arrives after it", async () =
     return response;
   });
 
-  await getSystemListResource().refresh(app.session);
+  await getSystemListResource().refreshData(app.session);
 
   expect((await readListedSystem(app.session, 'S-100')).status).toBe('offline');
 });
@@ -84,7 +85,7 @@ it('fetches a report after a relaunch when a kill interrupted its request', asyn
   app.phone.terminateApp();
   removeFault();
 
-  const { session } = await app.relaunch();
+  const { session } = await app.relaunchApp();
 
   await waitUntil(async () => expect(await readStoredReport(session, 'R-new')).toBeDefined());
 });

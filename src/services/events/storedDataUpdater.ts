@@ -27,17 +27,19 @@ async function refreshSystems(
   resourceGetters: ((systemId: string) => Resource<unknown>)[],
 ) {
   const listResource = getSystemListResource();
-  const list = await context.database.runTransaction(listResource.read);
+  const list = await context.database.runTransaction(listResource.readData);
   let isListOutdated = systemIds.some(id => !list?.data.some(system => system.id === id));
   for (const systemId of systemIds) {
     try {
-      await Promise.all(resourceGetters.map(getResource => getResource(systemId).refresh(context)));
+      await Promise.all(
+        resourceGetters.map(getResource => getResource(systemId).refreshData(context)),
+      );
     } catch (error) {
       if (!isNotFoundError(error)) throw error;
       isListOutdated = true;
     }
   }
-  if (isListOutdated) await listResource.refresh(context);
+  if (isListOutdated) await listResource.refreshData(context);
 }
 
 /** Keeps the screens and the offline data in step with the event feed. */

@@ -11,7 +11,7 @@ const MIN_CLAIM_INTERVAL_MS = 15_000;
 async function createChangedRows(transaction: Transaction, statuses: Map<string, SystemStatus>) {
   const rows: ResponseRow[] = [];
   const listResource = getSystemListResource();
-  const list = await listResource.read(transaction);
+  const list = await listResource.readData(transaction);
   if (list?.data.some(({ id, status }) => (statuses.get(id) ?? status) !== status)) {
     const systems = list.data.map(system => ({
       ...system,
@@ -21,7 +21,7 @@ async function createChangedRows(transaction: Transaction, statuses: Map<string,
   }
   for (const [systemId, status] of statuses) {
     const resource = getSystemResource(systemId);
-    const system = await resource.read(transaction);
+    const system = await resource.readData(transaction);
     if (system && system.data.status !== status) {
       rows.push(resource.createRow({ ...system.data, status }, system.refreshedAt));
     }

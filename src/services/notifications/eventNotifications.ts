@@ -14,7 +14,7 @@ export function createEventNotifier(context: SessionContext): EventListener {
 
   async function updateChannel(channel: PushCategory, events: FeedEvent[]) {
     const stateSetting = defineSetting<ChannelState>(`notifications/${channel}`);
-    const state = states.get(channel) ?? (await database.runTransaction(stateSetting.read));
+    const state = states.get(channel) ?? (await database.runTransaction(stateSetting.readValue));
     const plan = planNotifications({
       channel,
       events,
@@ -29,7 +29,7 @@ export function createEventNotifier(context: SessionContext): EventListener {
     for (const id of plan.cancelledIds) await device.notifications.cancelNotification(id);
     states.set(channel, plan.state);
     // Saved last: a kill then causes a silent replacement instead of a lost alarm.
-    await database.runTransaction(transaction => stateSetting.write(transaction, plan.state));
+    await database.runTransaction(transaction => stateSetting.writeValue(transaction, plan.state));
   }
 
   return async events => {

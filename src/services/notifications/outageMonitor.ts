@@ -16,10 +16,12 @@ export function createOutageMonitor(context: SessionContext) {
   const { clock, database, device } = context;
   const mutex = new Mutex();
   const saveHealth = (health: FeedHealth) =>
-    database.runTransaction(transaction => healthSetting.write(transaction, health));
+    database.runTransaction(transaction => healthSetting.writeValue(transaction, health));
 
   async function recordRead(isSuccessful: boolean) {
-    const health = (await database.runTransaction(healthSetting.read)) ?? { status: 'healthy' };
+    const health = (await database.runTransaction(healthSetting.readValue)) ?? {
+      status: 'healthy',
+    };
     if (health.status === 'healthy') {
       if (!isSuccessful) await saveHealth({ status: 'failing', startTime: clock.getTime() });
     } else if (isSuccessful) {

@@ -24,8 +24,10 @@ export function createOutbox(context: SessionContext) {
   }
 
   /** Commits a change to the entries, shows it, and starts sending. */
-  async function changeEntries(change: (transaction: Transaction) => Promise<void>): Promise<void> {
-    await database.runTransaction(change);
+  async function changeEntries(
+    applyChange: (transaction: Transaction) => Promise<void>,
+  ): Promise<void> {
+    await database.runTransaction(applyChange);
     await publishChange();
     void sender.sendDueEntries();
   }

@@ -1,16 +1,17 @@
 import { readJpegLabel } from '../../../dev/fakes/syntheticImages';
+import { queuePhoto, readOutbox } from '../../../dev/testing/outbox';
+import { findServerReport } from '../../../dev/testing/serverReports';
 import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
-import { queuePhoto, readOutbox, readStoredReport } from '../../../dev/testing/storedData';
+import { readStoredReport } from '../../../dev/testing/storedData';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 
 const UPLOAD_PATH = '/reports/R-1/photos';
 const DAY_MS = 86_400_000;
 
-const getServerReport = server => server.data.reports.find(report => report.id === 'R-1');
 const listUploads = phone => phone.network.requests.filter(request => request.path === UPLOAD_PATH);
 
 function listUploadedLabels(server) {
-  return getServerReport(server).photos.map(photo =>
+  return findServerReport(server, 'R-1').photos.map(photo =>
     readJpegLabel(server.data.files.get(photo.attachmentRef)),
   );
 }
@@ -42,24 +43,24 @@ it.each([
   ['the OS clears the cache directory', phone => phone.disk.clearCacheDirectory()],
   ['iOS moves the app container', phone => phone.moveAppContainer()],
 ])('uploads a queued photo after %s', async (_description, changeStorage) => {
-  const { phone, server, session, relaunch } = await startSyncedServices('offline');
+  const { phone, server, session, relaunchApp } = await startSyncedServices('offline');
   await queuePhoto(phone, session, 'R-1', 'valve');
   phone.terminateApp();
   changeStorage(phone);
   phone.setState({ networkMode: 'online' });
 
-  await relaunch();
+  await relaunchApp();
 
   await waitUntil(() => expect(listUploadedLabels(server)).toEqual(['valve']));
 });
 
 it('uploads 30 photos at the first attempt after three offline days with restarts', async () => {
-  const { phone, server, session, relaunch } = await startSyncedServices('offline');
+  const { phone, server, session, relaunchApp } = await startSyncedServices('offline');
   const labels = Array.from({ length: 30 }, (_, index) => `photo ${index}`);
   for (const label of labels) await queuePhoto(phone, session, 'R-1', label);
   for (let day = 0; day < 3; day += 1) {
     jest.setSystemTime(Date.now() + DAY_MS);
-    const launch = await relaunch();
+    const launch = await relaunchApp();
     await launch.session.outbox.sendNow();
     expect((await readOutbox(launch.session)).filter(entry => entry.retryCount > 0)).toEqual([]);
   }
@@ -145,6 +146,6 @@ it('submits only after three 8 MB photos have uploaded at 1 Mbit/s', async () =>
 
   await session.reportEditor.submitReport('R-1', {});
 
-  await advanceTimeUntil(() => expect(getServerReport(server).status).toBe('submitted'));
+  await advanceTimeUntil(() => expect(findServerReport(server, 'R-1').status).toBe('submitted'));
   expect(listUploadedLabels(server)).toEqual(['a', 'b', 'c']);
 });

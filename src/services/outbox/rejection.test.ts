@@ -1,15 +1,15 @@
+import { queuePhoto, readOutbox } from '../../../dev/testing/outbox';
+import { findServerReport } from '../../../dev/testing/serverReports';
 import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
-import { queuePhoto, readOutbox, readStoredReport } from '../../../dev/testing/storedData';
+import { readStoredReport } from '../../../dev/testing/storedData';
 import { waitUntil } from '../../../dev/testing/waitUntil';
-
-const getServerReport = server => server.data.reports.find(report => report.id === 'R-1');
 
 async function createRejectedWork() {
   const app = await startSyncedServices('offline');
   const { phone, server, session } = app;
   await session.reportEditor.editFindings('R-1', 'Mine', '');
   await queuePhoto(phone, session, 'R-1', 'valve');
-  Object.assign(getServerReport(server), { status: 'submitted', findings: 'Theirs' });
+  Object.assign(findServerReport(server, 'R-1'), { status: 'submitted', findings: 'Theirs' });
   phone.setState({ networkMode: 'online' });
   await waitUntil(async () => (await readOutbox(session)).every(entry => entry.failureCode));
   return app;
@@ -17,7 +17,7 @@ async function createRejectedWork() {
 
 async function createFindingsConflict() {
   const app = await startSyncedServices();
-  getServerReport(app.server).findings = 'Theirs';
+  findServerReport(app.server, 'R-1').findings = 'Theirs';
   app.phone.network.injectFault({
     method: 'PATCH',
     fault: 409,
@@ -77,7 +77,7 @@ describe('findings that changed on both sides', () => {
     await session.reportEditor.resolveFindingsConflict('R-1', 'Theirs and mine', 'Theirs');
 
     await waitUntil(() =>
-      expect(getServerReport(server)).toMatchObject({
+      expect(findServerReport(server, 'R-1')).toMatchObject({
         status: 'submitted',
         findings: 'Theirs and mine',
       }),

@@ -1,10 +1,7 @@
+import { queuePhoto, readOutbox } from '../../../dev/testing/outbox';
+import { findServerReport } from '../../../dev/testing/serverReports';
 import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
-import {
-  queuePhoto,
-  readOutbox,
-  readStoredData,
-  readStoredReport,
-} from '../../../dev/testing/storedData';
+import { readStoredData, readStoredReport } from '../../../dev/testing/storedData';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { StorageFullError } from '../../utils/files';
 import { getReportListResource } from '../resources/reportListResource';
@@ -12,7 +9,6 @@ import { getReportResource } from '../resources/reportResource';
 
 const NEW_REPORT = { system: { id: 'S-100', name: 'Main pool' }, type: 'service', title: 'Visit' };
 
-const findReport = (server, id) => server.data.reports.find(report => report.id === id);
 const listWrites = phone =>
   phone.network.requests.filter(request => request.headers['idempotency-key']);
 
@@ -22,10 +18,10 @@ async function sendOutbox(phone, session) {
 }
 
 it('keeps an offline edit across a restart', async () => {
-  const { session, relaunch } = await startSyncedServices('offline');
+  const { session, relaunchApp } = await startSyncedServices('offline');
   await session.reportEditor.editFindings('R-1', 'Vented the pump', '');
 
-  const { session: newSession } = await relaunch();
+  const { session: newSession } = await relaunchApp();
 
   expect((await readStoredReport(newSession, 'R-1')).findings).toBe('Vented the pump');
 });
@@ -57,9 +53,9 @@ it('keeps an unsent edit when the report is refreshed', async () => {
   const { phone, server, session } = await startSyncedServices();
   phone.network.injectFault({ method: 'PATCH', fault: 'noResponse' });
   await session.reportEditor.editFindings('R-1', 'Vented the pump', '');
-  findReport(server, 'R-1').title = 'Renamed on the platform';
+  findServerReport(server, 'R-1').title = 'Renamed on the platform';
 
-  await getReportResource('R-1').refresh(session);
+  await getReportResource('R-1').refreshData(session);
 
   expect(await readStoredReport(session, 'R-1')).toMatchObject({
     title: 'Renamed on the platform',

@@ -1,9 +1,10 @@
+import { readOutbox } from '../../../dev/testing/outbox';
+import { findServerReport } from '../../../dev/testing/serverReports';
 import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
-import { readOutbox, readStoredReport } from '../../../dev/testing/storedData';
+import { readStoredReport } from '../../../dev/testing/storedData';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { getReportResource } from '../resources/reportResource';
 
-const getServerReport = server => server.data.reports.find(report => report.id === 'R-1');
 const listEdits = phone => phone.network.requests.filter(request => request.method === 'PATCH');
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
@@ -15,7 +16,7 @@ it('sends typed findings without a timer when the app enters the background', as
 
   phone.setState({ isInForeground: false });
 
-  await waitUntil(() => expect(getServerReport(server).findings).toBe('Vented'));
+  await waitUntil(() => expect(findServerReport(server, 'R-1').findings).toBe('Vented'));
 });
 
 it('sends findings that are saved in the background without a timer', async () => {
@@ -24,7 +25,7 @@ it('sends findings that are saved in the background without a timer', async () =
 
   await session.reportEditor.editFindings('R-1', 'Vented', '');
 
-  await waitUntil(() => expect(getServerReport(server).findings).toBe('Vented'));
+  await waitUntil(() => expect(findServerReport(server, 'R-1').findings).toBe('Vented'));
 });
 
 it('does not shorten the backoff of a retry for a keystroke', async () => {
@@ -53,12 +54,12 @@ it('does not send an edit that was undone', async () => {
 
 it('keeps a later version of the report that arrived before the response to a write', async () => {
   const { phone, server, session } = await startSyncedServices();
-  phone.network.addInterceptor(async (request, forward) => {
-    const response = await forward();
+  phone.network.addInterceptor(async (request, forwardRequest) => {
+    const response = await forwardRequest();
     if (request.method !== 'PATCH') return response;
     const updatedAt = new Date(Date.now() + 1000).toISOString();
-    Object.assign(getServerReport(server), { status: 'submitted', updatedAt });
-    await getReportResource('R-1').refresh(session);
+    Object.assign(findServerReport(server, 'R-1'), { status: 'submitted', updatedAt });
+    await getReportResource('R-1').refreshData(session);
     phone.network.injectFault({ method: 'GET', fault: 'noResponse' });
     return response;
   });

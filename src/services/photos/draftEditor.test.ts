@@ -66,13 +66,13 @@ describe('capture', () => {
   });
 
   it('keeps a draft through a cleared cache, a moved container and a file cleanup', async () => {
-    const { phone, editor, captureFrame, relaunch } = await startEditor();
+    const { phone, editor, captureFrame, relaunchApp } = await startEditor();
     await editor.capturePhoto(captureFrame);
     phone.terminateApp();
     phone.disk.clearCacheDirectory();
     phone.moveAppContainer();
 
-    const { session } = await relaunch();
+    const { session } = await relaunchApp();
     await deleteUnreferencedPhotoFiles(session);
     await createDraftEditor(session, 'R-1').attachDrafts();
 
@@ -83,7 +83,7 @@ describe('capture', () => {
 describe('library', () => {
   it('converts HEIC bytes that are named .jpg', async () => {
     const { phone, session, editor } = await startEditor();
-    phone.prompts.photoPicker.respond([{ name: 'IMG_1.jpg', bytes: HEIC_BYTES }]);
+    phone.prompts.photoPicker.submitAnswers([{ name: 'IMG_1.jpg', bytes: HEIC_BYTES }]);
 
     await editor.importFromLibrary();
     await editor.attachDrafts();
@@ -108,7 +108,7 @@ describe('library', () => {
       phone.disk
         .listFilePaths()
         .filter(path => path.endsWith('.jpg') && !path.includes('thumbnails'));
-    phone.prompts.photoPicker.respond([{ name: 'a.jpg', bytes: createJpeg('a') }]);
+    phone.prompts.photoPicker.submitAnswers([{ name: 'a.jpg', bytes: createJpeg('a') }]);
     await editor.importFromLibrary();
     expect(listJpegPaths()).toHaveLength(1);
 
@@ -142,7 +142,7 @@ describe('attach', () => {
   });
 
   it('attaches once when the app is terminated right after a photo was queued', async () => {
-    const { phone, session, editor, captureFrame, relaunch } = await startEditor();
+    const { phone, session, editor, captureFrame, relaunchApp } = await startEditor();
     for (let index = 0; index < 2; index += 1) await editor.capturePhoto(captureFrame);
     jest.spyOn(session.queries, 'publishStoredChange').mockReturnValue(new Promise(() => {}));
     void editor.attachDrafts();
@@ -150,7 +150,7 @@ describe('attach', () => {
       expect(await readQueuedLabels(phone, session)).toEqual(['frame 1']),
     );
 
-    const { session: nextSession } = await relaunch();
+    const { session: nextSession } = await relaunchApp();
     await createDraftEditor(nextSession, 'R-1').attachDrafts();
 
     expect(await readQueuedLabels(phone, nextSession)).toEqual(['frame 1', 'frame 2']);

@@ -18,7 +18,7 @@ export async function listDraftPhotos(
   transaction: Transaction,
   reportId?: string,
 ): Promise<DraftPhoto[]> {
-  const drafts = (await draftPhotosSetting.read(transaction)) ?? [];
+  const drafts = (await draftPhotosSetting.readValue(transaction)) ?? [];
   return drafts.filter(draft => reportId === undefined || draft.reportId === reportId);
 }
 
@@ -26,7 +26,10 @@ export async function updateDraftPhotos(
   transaction: Transaction,
   updateDrafts: (drafts: DraftPhoto[]) => DraftPhoto[],
 ): Promise<void> {
-  await draftPhotosSetting.write(transaction, updateDrafts(await listDraftPhotos(transaction)));
+  await draftPhotosSetting.writeValue(
+    transaction,
+    updateDrafts(await listDraftPhotos(transaction)),
+  );
 }
 
 export function deleteDraftPhotos(

@@ -17,8 +17,8 @@ export function createDraftStorage(context: SessionContext, reportId: string) {
   const { fileSystem } = context.device;
   const getDraftPath = (draft: DraftPhoto) => getPhotoPaths(directories, draft).draft;
 
-  async function changeDrafts(change: (transaction: Transaction) => Promise<void>) {
-    await database.runTransaction(change);
+  async function changeDrafts(applyChange: (transaction: Transaction) => Promise<void>) {
+    await database.runTransaction(applyChange);
     await queries.publishStoredChange([DRAFT_PHOTOS_KEY]);
   }
 

@@ -15,11 +15,11 @@ function listAlertTitles(phone) {
 
 /** Serves the backlog in pages of 500 events, as the real server does. */
 function paginateEvents({ phone, server }) {
-  phone.network.addInterceptor((request, forward) => {
+  phone.network.addInterceptor((request, forwardRequest) => {
     const { pathname, searchParams } = new URL(request.url);
     const offset = Number(searchParams.get('cursor'));
     const items = server.data.events.slice(offset, offset + 500);
-    if (pathname !== '/events' || items.length === 0) return forward();
+    if (pathname !== '/events' || items.length === 0) return forwardRequest();
     return Response.json({ items, nextCursor: String(offset + items.length) });
   });
 }
@@ -50,11 +50,11 @@ describe('delivery', () => {
   });
 
   it('catches up in a background task of a new iOS process', async () => {
-    const { phone, server, relaunch } = await startNotifiedServices({
+    const { phone, server, relaunchApp } = await startNotifiedServices({
       phoneState: { platform: 'ios' },
     });
     phone.setState({ isInForeground: false });
-    const { services } = await relaunch();
+    const { services } = await relaunchApp();
     server.appendEvent(ALARM_EVENT_FIELDS);
 
     await services.runBackgroundTask();
@@ -66,7 +66,10 @@ describe('delivery', () => {
     const app = await startNotifiedServices();
     app.server.appendEvent(ALARM_EVENT_FIELDS);
 
-    await Promise.all([app.session.events.catchUp(), app.session.events.catchUp()]);
+    await Promise.all([
+      app.session.events.processPendingEvents(),
+      app.session.events.processPendingEvents(),
+    ]);
 
     await waitForLongPoll(app);
     expect(app.phone.notificationLog).toHaveLength(1);
@@ -83,7 +86,7 @@ describe('delivery', () => {
     app.server.appendEvent(ALARM_EVENT_FIELDS);
     await waitUntil(() => phone.notificationLog.length > 0);
 
-    await app.relaunch();
+    await app.relaunchApp();
 
     await waitForLongPoll(app);
     expect(listAlertTitles(phone)).toEqual([ALARM_TITLE]);
@@ -128,10 +131,10 @@ describe('delivery', () => {
     const { runTransaction } = session.database;
     await runTransaction(transaction => transaction.run(sql`pragma query_only = true`));
     server.appendEvent(ALARM_EVENT_FIELDS);
-    await session.events.catchUp();
+    await session.events.processPendingEvents();
     phone.setState({ notifications: [] });
 
-    await session.events.catchUp();
+    await session.events.processPendingEvents();
 
     expect(listAlertTitles(phone)).toEqual([ALARM_TITLE]);
   });
@@ -143,9 +146,9 @@ describe('delivery', () => {
     app.server.appendEvent(ALARM_EVENT_FIELDS);
     app.phone.network.injectFault({ path: '/events', fault: 410, count: 1 });
 
-    const { session } = await app.relaunch();
+    const { session } = await app.relaunchApp();
     await waitForLongPoll(app);
-    await session.events.catchUp();
+    await session.events.processPendingEvents();
 
     expect(listAlertTitles(app.phone)).toEqual(['2 alarms are active']);
   });
@@ -153,12 +156,12 @@ describe('delivery', () => {
 
 describe('switches', () => {
   it('sends a category that was changed offline after a relaunch', async () => {
-    const { phone, server, services, relaunch } = await startNotifiedServices();
+    const { phone, server, services, relaunchApp } = await startNotifiedServices();
     phone.setState({ networkMode: 'offline' });
     await services.preferences.setState({
       notificationCategories: { alarms: true, reports: false },
     });
-    await relaunch();
+    await relaunchApp();
 
     phone.setState({ networkMode: 'online' });
 
@@ -199,7 +202,7 @@ describe('the warning that alarms are not arriving', () => {
     app.phone.setState({ networkMode: 'noRoute' });
     await app.services.runBackgroundTask();
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + durationMs);
-    const { services } = await app.relaunch();
+    const { services } = await app.relaunchApp();
     await services.runBackgroundTask();
     await services.runBackgroundTask();
     return app;

@@ -52,7 +52,7 @@ export function createEventDelivery(
     if (await feed.hasCursor()) await sync.syncIfDue();
   }
 
-  async function catchUp(): Promise<void> {
+  async function processPendingEvents(): Promise<void> {
     if (!(await readFeed(0, context.signal))) return;
     await Promise.all([
       storedData.refreshNow(),
@@ -76,7 +76,7 @@ export function createEventDelivery(
 
   return {
     /** Reads the feed once and stores what it names. Never rejects. */
-    catchUp,
+    processPendingEvents,
     /** Call after the session's signal has aborted. */
     stopDelivery: (reason: SessionEndReason) =>
       runCleanupSteps([() => updateFinalNotifications(reason), stopBackgroundWork]),

@@ -8,8 +8,8 @@ import type { PushServiceFactory } from './pushService';
 const deviceTokenSetting = defineSetting<string>('deviceToken');
 
 async function getOrCreateDeviceToken(transaction: Transaction): Promise<string> {
-  const deviceToken = (await deviceTokenSetting.read(transaction)) ?? uuid.v4();
-  await deviceTokenSetting.write(transaction, deviceToken);
+  const deviceToken = (await deviceTokenSetting.readValue(transaction)) ?? uuid.v4();
+  await deviceTokenSetting.writeValue(transaction, deviceToken);
   return deviceToken;
 }
 

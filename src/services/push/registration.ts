@@ -14,7 +14,7 @@ export function createRegistrationUpdater(
 ): () => Promise<void> {
   let confirmedCategories: string | null = null;
   const saveMayBeRegistered = (value: boolean) =>
-    database.runTransaction(transaction => mayBeRegisteredSetting.write(transaction, value));
+    database.runTransaction(transaction => mayBeRegisteredSetting.writeValue(transaction, value));
 
   return createCoalescedTask(async () => {
     const categories = listEnabledCategories(preferences.getState());
@@ -24,7 +24,7 @@ export function createRegistrationUpdater(
     if (categories.length > 0) {
       await saveMayBeRegistered(true);
       await pushService.register(categories);
-    } else if (await database.runTransaction(mayBeRegisteredSetting.read)) {
+    } else if (await database.runTransaction(mayBeRegisteredSetting.readValue)) {
       await pushService.unregister();
       await saveMayBeRegistered(false);
     }

@@ -52,7 +52,7 @@ export function getAlarmListResource(systemId: string, pointId?: string): Resour
   const filter = { systemIds: [systemId], pointId };
   return {
     key,
-    read: async (transaction, rowLimit) => {
+    readData: async (transaction, rowLimit) => {
       const lastResponse = await readResponse(transaction, rowKey);
       const refreshedAt = await getListRefreshTime(transaction, lastResponse);
       if (refreshedAt === null) return null;
@@ -62,7 +62,7 @@ export function getAlarmListResource(systemId: string, pointId?: string): Resour
       const hasMore = alarms.length > rowLimit;
       return { data: { items, hasMore, isHistoryLoaded: lastResponse !== null }, refreshedAt };
     },
-    refresh: async ({ api, clock, database, queries, createWriteGuard }, cursor) => {
+    refreshData: async ({ api, clock, database, queries, createWriteGuard }, cursor) => {
       const claimRow = createWriteGuard();
       const page = await api.listAlarms(systemId, { pointId, cursor });
       const hasAllActiveAlarms =

@@ -7,6 +7,6 @@ export async function getListRefreshTime(
   transaction: Transaction,
   lastResponse: Stored<unknown> | null,
 ): Promise<number | null> {
-  const lastSyncTime = await lastSyncTimeSetting.read(transaction);
+  const lastSyncTime = await lastSyncTimeSetting.readValue(transaction);
   return lastResponse ? Math.max(lastResponse.refreshedAt, lastSyncTime ?? 0) : lastSyncTime;
 }

@@ -7,7 +7,7 @@ it('moves a report that was submitted elsewhere out of the Open list', async () 
   const resource = getReportListResource({ status: 'open' });
   server.data.reports.find(report => report.id === 'R-2').status = 'submitted';
 
-  await resource.refresh(session);
+  await resource.refreshData(session);
 
   const { items } = await readStoredData(session, resource);
   expect(items.map(report => report.id).sort()).toEqual(['R-1', 'R-3']);
@@ -17,7 +17,7 @@ it('counts the closed reports that are not stored', async () => {
   const { server, session } = await startSyncedServices();
   const resource = getReportListResource({});
 
-  await resource.refresh(session);
+  await resource.refreshData(session);
 
   const { statusCounts } = await readStoredData(session, resource);
   expect(statusCounts.closed).toBe(
@@ -43,8 +43,8 @@ it('counts a report that was started offline as open', async () => {
 
 it('does not let a slow page overwrite an edit that was sent meanwhile', async () => {
   const { phone, session } = await startSyncedServices();
-  phone.network.addInterceptor(async (request, forward) => {
-    const response = await forward();
+  phone.network.addInterceptor(async (request, forwardRequest) => {
+    const response = await forwardRequest();
     if (request.url.endsWith('/reports')) {
       await session.reportEditor.editFindings('R-1', 'Newer than the page', '');
       await session.outbox.sendNow();
@@ -52,7 +52,7 @@ it('does not let a slow page overwrite an edit that was sent meanwhile', async (
     return response;
   });
 
-  await getReportListResource({}).refresh(session);
+  await getReportListResource({}).refreshData(session);
 
   expect(await readStoredReport(session, 'R-1')).toMatchObject({
     findings: 'Newer than the page',

@@ -28,7 +28,7 @@ export function getReportListResource(filter: ReportFilter): Resource<ReportList
   const countsKey = ['reportCounts', systemId, type].join('/');
   return {
     key: ['reports', 'list', systemId ?? '', type ?? '', status ?? ''],
-    read: async (transaction, rowLimit) => {
+    readData: async (transaction, rowLimit) => {
       const serverCounts = await readResponse<StatusCounts>(transaction, countsKey);
       const refreshedAt = await getListRefreshTime(transaction, serverCounts);
       if (refreshedAt === null) return null;
@@ -42,7 +42,7 @@ export function getReportListResource(filter: ReportFilter): Resource<ReportList
       };
       return { data, refreshedAt };
     },
-    refresh: async (context, cursor) => {
+    refreshData: async (context, cursor) => {
       const { api, clock, database, queries } = context;
       const claimRow = context.createWriteGuard();
       const page = await api.listReports({ ...filter, cursor });

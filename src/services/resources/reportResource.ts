@@ -57,12 +57,12 @@ export async function refreshReports(context: SessionContext, reportIds: string[
 export function getReportResource(reportId: string): Resource<LocalReport> {
   return {
     key: ['reports', 'detail', reportId],
-    read: async transaction => {
+    readData: async transaction => {
       const report = await readLocalReport(transaction, reportId);
       if (!report) return null;
-      const lastSyncTime = (await lastSyncTimeSetting.read(transaction)) ?? 0;
+      const lastSyncTime = (await lastSyncTimeSetting.readValue(transaction)) ?? 0;
       return { data: report, refreshedAt: Math.max(lastSyncTime, Date.parse(report.updatedAt)) };
     },
-    refresh: context => refreshReport(context, reportId),
+    refreshData: context => refreshReport(context, reportId),
   };
 }

@@ -13,9 +13,9 @@ interface Page {
 export interface Resource<Data> {
   key: ResourceKey;
   /** Null when nothing is stored. Only a paged resource uses `rowLimit`. */
-  read: (transaction: Transaction, rowLimit: number) => Promise<Stored<Data> | null>;
+  readData: (transaction: Transaction, rowLimit: number) => Promise<Stored<Data> | null>;
   /** Fetches, stores and publishes the change. A paged resource resolves with its page. */
-  refresh: (context: SessionContext, cursor?: string) => Promise<Page | void>;
+  refreshData: (context: SessionContext, cursor?: string) => Promise<Page | void>;
 }
 
 export interface RefreshResult {
@@ -31,7 +31,7 @@ export async function refreshResource(
   cursor?: string,
 ): Promise<RefreshResult> {
   try {
-    const page = await resource.refresh(context, cursor);
+    const page = await resource.refreshData(context, cursor);
     return {
       outcome: 'refreshed',
       itemCount: page?.items.length ?? 0,

@@ -12,7 +12,7 @@ import type { WriteGuard } from './writeGuard';
 
 /** A resource that is stored as one whole response. */
 interface ResponseResource<Data> extends Resource<Data> {
-  read: (transaction: Transaction) => Promise<Stored<Data> | null>;
+  readData: (transaction: Transaction) => Promise<Stored<Data> | null>;
   createRow: (data: Data, refreshedAt: number) => ResponseRow;
 }
 
@@ -43,8 +43,8 @@ export function defineResponseResource<Data>(
   return {
     key,
     createRow,
-    read: transaction => readResponse<Data>(transaction, rowKey),
-    refresh: async ({ api, clock, database, queries, createWriteGuard }) => {
+    readData: transaction => readResponse<Data>(transaction, rowKey),
+    refreshData: async ({ api, clock, database, queries, createWriteGuard }) => {
       const claimRow = createWriteGuard();
       const row = createRow(await fetchData(api), clock.getTime());
       await database.runTransaction(transaction => storeResponses(transaction, claimRow, [row]));

@@ -30,3 +30,10 @@ export function getDocumentListResource(systemId: string) {
     getItems(api.listDocuments(systemId)),
   );
 }
+
+/** The values that the sensors of a system had at `time`. A point without one is omitted. */
+export function getSensorSnapshotResource(systemId: string, time: string | null) {
+  return defineResponseResource(['sensorSnapshot', systemId, time ?? ''], systemId, async api =>
+    time === null ? [] : (await api.getSensorSnapshot(systemId, time)).items,
+  );
+}

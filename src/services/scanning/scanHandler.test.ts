@@ -10,14 +10,14 @@ async function scanDuringSlowLookup() {
   const listener = { onStatusChange: jest.fn(), onMatch: jest.fn() };
   const handler = createScanHandler(session, listener);
   session.signal.addEventListener('abort', handler.stopScanning);
-  phone.network.addInterceptor(async (request, forward) => {
+  phone.network.addInterceptor(async (request, forwardRequest) => {
     if (request.url.endsWith('/S-199')) {
       handler.handlePayload('sys:S-200');
       await waitUntil(() => expect(listener.onStatusChange).toHaveBeenCalledWith('notFound'));
     }
-    return forward();
+    return forwardRequest();
   });
-  const readSystem = () => session.database.runTransaction(getSystemResource('S-199').read);
+  const readSystem = () => session.database.runTransaction(getSystemResource('S-199').readData);
   const storedChange = new Promise(resolve =>
     session.queries.subscribeToStoredChanges(key => key.includes('S-199') && resolve()),
   );

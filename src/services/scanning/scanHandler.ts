@@ -50,7 +50,7 @@ export function createScanHandler(context: SessionContext, listener: ScanListene
   async function findSystem(systemId: string, onRequest: () => void) {
     const resource = getSystemResource(systemId);
     const stored = await context.database
-      .runTransaction(resource.read)
+      .runTransaction(resource.readData)
       .catch(context.reportFailure);
     if (stored) return 'found';
     if (!context.connection.isOnline()) return 'unreachable';

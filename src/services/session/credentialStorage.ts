@@ -54,9 +54,9 @@ export function createCredentialStorage({ keychain, keyValueStore }: Device) {
   }
 
   /** A late write of an ended session would replace the next session's credentials. */
-  function writeUnlessAborted(sessionSignal: AbortSignal, write: () => Promise<void>) {
+  function writeUnlessAborted(sessionSignal: AbortSignal, writeCredentials: () => Promise<void>) {
     return mutex.runExclusive(async () => {
-      if (!sessionSignal.aborted) await write();
+      if (!sessionSignal.aborted) await writeCredentials();
     });
   }
 

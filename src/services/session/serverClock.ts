@@ -14,7 +14,7 @@ export interface ServerClock {
 }
 
 export async function loadServerClock(database: Database): Promise<ServerClock> {
-  let offsetMs = (await database.runTransaction(clockOffsetSetting.read)) ?? 0;
+  let offsetMs = (await database.runTransaction(clockOffsetSetting.readValue)) ?? 0;
   const getTime = () => Date.now() + offsetMs;
 
   async function applyDateHeader(dateHeader: string, requestStartTime: number) {
@@ -25,7 +25,9 @@ export async function loadServerClock(database: Database): Promise<ServerClock> 
       headerTime > getTime() + TOLERANCE_MS;
     if (!isOffsetWrong) return;
     offsetMs = headerTime - Date.now();
-    await database.runTransaction(transaction => clockOffsetSetting.write(transaction, offsetMs));
+    await database.runTransaction(transaction =>
+      clockOffsetSetting.writeValue(transaction, offsetMs),
+    );
   }
 
   return { getTime, getTimestamp: () => new Date(getTime()).toISOString(), applyDateHeader };

@@ -47,7 +47,7 @@ export async function openSession(options: SessionOptions) {
 
   async function runBackgroundTask(): Promise<void> {
     await connection.probeServer();
-    await Promise.all([events.catchUp(), outbox.sendNow()]);
+    await Promise.all([events.processPendingEvents(), outbox.sendNow()]);
     await documents.updateDownloads().catch(context.reportFailure);
   }
 

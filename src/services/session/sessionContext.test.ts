@@ -26,16 +26,16 @@ it('is offline behind a captive portal that answers the probe', async () => {
 });
 
 it("keeps the server's time across an offline relaunch when the phone is 2 h ahead", async () => {
-  async function setEarlierDate(_request, forward) {
-    const response = await forward();
+  async function setEarlierDate(_request, forwardRequest) {
+    const response = await forwardRequest();
     response.headers.set('Date', new Date(Date.now() - 2 * HOUR_MS).toUTCString());
     return response;
   }
-  const { relaunch } = await startSyncedServices('offline', {
+  const { relaunchApp } = await startSyncedServices('offline', {
     beforeLaunch: ({ phone }) => phone.network.addInterceptor(setEarlierDate),
   });
 
-  const { session } = await relaunch();
+  const { session } = await relaunchApp();
 
   expect((Date.now() - session.clock.getTime()) / HOUR_MS).toBeCloseTo(2, 1);
 });

@@ -4,19 +4,16 @@ import {
   startNotifiedServices,
   waitForLongPoll,
 } from '../../../dev/testing/eventFeed';
+import { queuePhoto, readOutbox } from '../../../dev/testing/outbox';
+import { findServerReport } from '../../../dev/testing/serverReports';
 import { startServices } from '../../../dev/testing/startServices';
 import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
-import {
-  queuePhoto,
-  readOutbox,
-  readStoredData,
-  readStoredReport,
-} from '../../../dev/testing/storedData';
+import { readStoredData, readStoredReport } from '../../../dev/testing/storedData';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { listDraftPhotos, updateDraftPhotos } from '../photos/draftRecords';
 import { getSystemListResource } from '../resources/systemResources';
 
-const getUploadedPhotos = server => server.data.reports.find(({ id }) => id === 'R-1').photos;
+const getUploadedPhotos = server => findServerReport(server, 'R-1').photos;
 
 async function signInAs({ phone, services }, login) {
   phone.setCredentials(login);
@@ -45,32 +42,32 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('restoreSession', () => {
   it('opens the stored data offline with an expired access token', async () => {
-    const { phone, server, relaunch } = await startSyncedServices('offline');
+    const { phone, server, relaunchApp } = await startSyncedServices('offline');
     const { keychainSecret } = phone.getState();
     server.expireAccessTokens();
 
-    const { session } = await relaunch();
+    const { session } = await relaunchApp();
 
     expect(await readStoredData(session, getSystemListResource())).toHaveLength(8);
     expect(phone.getState().keychainSecret).toBe(keychainSecret);
   });
 
   it('deletes a keychain entry that has survived a reinstall', async () => {
-    const { phone, relaunch } = await startServices();
+    const { phone, relaunchApp } = await startServices();
     phone.reinstallApp();
 
-    const { session } = await relaunch();
+    const { session } = await relaunchApp();
 
     expect(session).toBeNull();
     expect(phone.getState().keychainSecret).toBeNull();
   });
 
   it('opens no session when the preferences, which hold the lock, are unreadable', async () => {
-    const { phone, relaunch } = await startServices();
+    const { phone, relaunchApp } = await startServices();
     jest.spyOn(console, 'warn').mockImplementation();
     phone.setState(({ storedItems }) => ({ storedItems: { ...storedItems, preferences: '{' } }));
 
-    expect((await relaunch()).session).toBeNull();
+    expect((await relaunchApp()).session).toBeNull();
   });
 });
 
@@ -79,7 +76,7 @@ describe('an expired session', () => {
     const app = await startWithTwoQueuedPhotos();
     await expireSession(app);
 
-    const { services } = await app.relaunch();
+    const { services } = await app.relaunchApp();
 
     expect(services.sessionManager.store.getState()).toEqual({
       phase: 'signedOut',
@@ -106,7 +103,7 @@ describe('an expired session', () => {
 describe('signIn with an open session', () => {
   it('keeps that session when the hosted page is cancelled', async () => {
     const { phone, services, session } = await startServices();
-    phone.prompts.browser.respond(null);
+    phone.prompts.browser.submitAnswers(null);
 
     expect(await services.sessionManager.signIn()).toBe('cancelled');
     expect(services.sessionManager.getSession()).toBe(session);
@@ -223,11 +220,11 @@ describe('signOut', () => {
   );
 
   it('leaves nothing when the app is killed while the server does not answer', async () => {
-    const { phone, services, relaunch } = await startSyncedServices('unresponsive');
+    const { phone, services, relaunchApp } = await startSyncedServices('unresponsive');
     void services.sessionManager.signOut();
     await waitUntil(() => phone.network.requests.some(({ path }) => path === '/auth/sign-out'));
 
-    const { session } = await relaunch();
+    const { session } = await relaunchApp();
 
     expect(session).toBeNull();
     expect(phone.disk.listFilePaths()).toEqual([]);
@@ -243,7 +240,7 @@ describe('signOut', () => {
   });
 
   it('completes when the keychain entry cannot be deleted', async () => {
-    const { phone, services, relaunch } = await startSyncedServices();
+    const { phone, services, relaunchApp } = await startSyncedServices();
     jest.spyOn(console, 'warn').mockImplementation();
     jest
       .spyOn(services.device.keychain, 'deleteSecret')
@@ -252,7 +249,7 @@ describe('signOut', () => {
     await services.sessionManager.signOut();
 
     expect(phone.disk.listFilePaths()).toEqual([]);
-    expect((await relaunch()).session).toBeNull();
+    expect((await relaunchApp()).session).toBeNull();
   });
 
   it('does not report an expiry when the server has already revoked the session', async () => {

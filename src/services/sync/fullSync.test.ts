@@ -1,4 +1,5 @@
 import { unlistSystem } from '../../../dev/testing/archivedSystem';
+import { findServerReport } from '../../../dev/testing/serverReports';
 import { startServices } from '../../../dev/testing/startServices';
 import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
 import { readStoredData, readStoredReport } from '../../../dev/testing/storedData';
@@ -19,9 +20,9 @@ it.each([
   ['points', getPointListResource('S-103'), 'S-103-ph'],
   ['documents', getDocumentListResource('S-103'), 'S-103-manual'],
 ])('stores the %s of a system that was never opened', async (_name, resource, expectedId) => {
-  const { relaunch } = await startSyncedServices('offline');
+  const { relaunchApp } = await startSyncedServices('offline');
 
-  const { session } = await relaunch();
+  const { session } = await relaunchApp();
 
   expect((await readStoredData(session, resource)).map(item => item.id)).toContain(expectedId);
 });
@@ -49,8 +50,8 @@ it('removes nothing when a page fails', async () => {
   const { phone, server, session } = await startSyncedServices();
   archiveSystem(server, 'S-101');
   server.data.pageSize = 2;
-  phone.network.addInterceptor((request, forward) =>
-    request.url.includes('/sync?cursor') ? new Response(null, { status: 503 }) : forward(),
+  phone.network.addInterceptor((request, forwardRequest) =>
+    request.url.includes('/sync?cursor') ? new Response(null, { status: 503 }) : forwardRequest(),
   );
 
   expect(await session.sync.syncAfterRunning()).toBe(false);
@@ -103,7 +104,7 @@ it('removes an open report that was deleted on the server', async () => {
 
 it('keeps a closed report that is no longer among the latest three', async () => {
   const { server, session } = await startSyncedServices();
-  server.data.reports.find(report => report.id === 'R-6').createdAt = '2001-01-01T00:00:00.000Z';
+  findServerReport(server, 'R-6').createdAt = '2001-01-01T00:00:00.000Z';
 
   await session.sync.syncAfterRunning();
 

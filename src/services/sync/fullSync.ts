@@ -71,15 +71,15 @@ export async function runFullSync(context: SessionContext): Promise<void> {
 
   // Fetched after the pages, so that a system added in the meantime is not removed.
   const systemListResource = getSystemListResource();
-  await systemListResource.refresh(context);
+  await systemListResource.refreshData(context);
   const storedOpenReportIds = await database.runTransaction(async transaction => {
-    const systemList = await systemListResource.read(transaction);
+    const systemList = await systemListResource.readData(transaction);
     if (systemList) {
       const systemIds = systemList.data.map(system => system.id);
       const reportIdsWithDrafts = (await listDraftPhotos(transaction)).map(draft => draft.reportId);
       await deleteUnlistedSystems(transaction, systemIds, reportIdsWithDrafts);
     }
-    await lastSyncTimeSetting.write(transaction, clock.getTime());
+    await lastSyncTimeSetting.writeValue(transaction, clock.getTime());
     return listUnclosedReportIds(transaction, { status: 'open' });
   });
   await queries.publishStoredChange();

@@ -27,7 +27,9 @@ export function createSyncScheduler(context: SessionContext): SyncScheduler {
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
 
   function saveNextSyncTime(time: number) {
-    return database.runTransaction(transaction => nextSyncTimeSetting.write(transaction, time));
+    return database.runTransaction(transaction =>
+      nextSyncTimeSetting.writeValue(transaction, time),
+    );
   }
 
   async function runSync() {
@@ -58,7 +60,7 @@ export function createSyncScheduler(context: SessionContext): SyncScheduler {
 
   async function syncIfDue() {
     const nextSyncTime = await database
-      .runTransaction(nextSyncTimeSetting.read)
+      .runTransaction(nextSyncTimeSetting.readValue)
       .catch(reportFailure);
     if (connection.isOnline() && clock.getTime() >= (nextSyncTime ?? 0)) await syncNow();
   }

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { openReport, pressControl, typeFindings } from '../../../../dev/testing/reportScreens';
+import { pressControl } from '../../../../dev/testing/controls';
+import { openReport, typeFindings } from '../../../../dev/testing/reportScreens';
 
 async function createConflict(serverFindings) {
   const app = await openReport('R-1');
@@ -16,12 +17,12 @@ async function createConflict(serverFindings) {
 }
 
 it('keeps text typed offline across a restart', async () => {
-  const { phone, relaunch } = await openReport('R-1');
+  const { phone, relaunchApp } = await openReport('R-1');
   phone.setState({ networkMode: 'offline' });
   typeFindings('Vented the pump');
   await screen.findByText('Saved on this phone, not sent yet');
 
-  await relaunch();
+  await relaunchApp();
   await pressControl('1 change not sent yet');
   await pressControl(/Quarterly service/);
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard, TextInput } from 'react-native';
-import { openReport, pressControl } from '../../../../dev/testing/reportScreens';
+import { pressControl } from '../../../../dev/testing/controls';
+import { openReport } from '../../../../dev/testing/reportScreens';
 
 async function typeReference(text) {
   await pressControl(/^pH, /);
