@@ -26,6 +26,13 @@ it('shows the account with its organisation and role', async () => {
   }
 });
 
+it('shows the app version and the privacy note', async () => {
+  await openSettings();
+
+  expect(await screen.findByText('Doseline 1.0.0 (1)')).toBeOnTheScreen();
+  expect(screen.getByText('No tracking, analytics or advertising')).toBeOnTheScreen();
+});
+
 it('leaves fingerprint sign-in off when the confirming check fails', async () => {
   const { phone } = await openSettings();
   phone.prompts.fingerprint.submitAnswers('mismatch', 'mismatch', 'mismatch');
