@@ -57,6 +57,10 @@ select {
   accent-color: var(--primary);
 }
 
+::placeholder {
+  color: var(--secondary-text);
+}
+
 button:enabled {
   cursor: pointer;
 }

@@ -69,7 +69,7 @@ test('findings that the server does not accept', async ({
 
   await phone.injectFault({ method: 'PATCH', fault: 403, body: { code: 'role_forbidden' } });
   await pressButton(app, 'Keep both');
-  await captureState('rejected-work', getButton(app, 'Discard'));
+  await captureState('rejected-work', 'Your changes were not sent');
 });
 
 test('extreme data', async ({ app, phone, organization, captureState }) => {

@@ -12,7 +12,11 @@ export async function stallRequests(phone: PhoneControls, path: string | RegExp)
 export async function captureQueryStates(phone: PhoneControls, captureState: CaptureState) {
   const { app } = phone;
   const getMessage = (hasText: RegExp) =>
-    app.getByRole('heading').or(app.getByRole('status')).filter({ hasText });
+    app
+      .getByRole('heading')
+      .or(app.getByRole('status'))
+      .or(app.getByRole('alert'))
+      .filter({ hasText });
   await captureState('loading', getSkeleton(app));
 
   await phone.setState({ networkMode: 'offline' });
