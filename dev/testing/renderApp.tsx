@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure, render } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import type { Device } from '../../src/device/device';
@@ -10,6 +11,15 @@ import { addTestCleanup } from './testCleanup';
 import { WAIT_TIMEOUT_MS } from './waitUntil';
 
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
+
+// A screen that unmounts after its session has ended starts a 5-minute cache timer, which must not
+// keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: timer => clearInterval(timer),
+});
 
 function createDevice(launch: Launch): Device {
   return {
