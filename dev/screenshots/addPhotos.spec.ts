@@ -1,6 +1,7 @@
+import { getButton } from '../../e2e/support/locators';
 import { DEMO_LOGINS } from '../demo/logins';
 import { test } from './support/fixtures';
-import { getButton, openReport, pressButton } from './support/navigation';
+import { openReport, pressButton } from './support/navigation';
 
 test.beforeEach(async ({ app, phone }) => {
   await phone.signIn(DEMO_LOGINS.technician);

@@ -1,6 +1,7 @@
+import { getButton } from '../../e2e/support/locators';
 import { DEMO_LOGINS } from '../demo/logins';
 import { test } from './support/fixtures';
-import { getButton, openTab, pressButton } from './support/navigation';
+import { openTab, pressButton } from './support/navigation';
 import { captureQueryStates, stallRequests } from './support/queryStates';
 import { createStressSystem } from './support/stressData';
 

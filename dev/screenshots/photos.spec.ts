@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { getButton } from '../../e2e/support/locators';
 import { createApiClient, createFileForm } from '../demo/apiClient';
 import { DEMO_LOGINS } from '../demo/logins';
 import { renderScenePhoto } from '../demo/photos';
 import { signIn } from '../demo/signIn';
 import { formatTimestamp } from '../demo/time';
 import { test } from './support/fixtures';
-import { getButton, openReport, pressButton } from './support/navigation';
+import { openReport, pressButton } from './support/navigation';
 
 test('each upload state', async ({ app, page, phone, organization, captureState }) => {
   const report = await organization.createReport((await organization.createSystem()).id);

@@ -1,10 +1,11 @@
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
+import { getButton } from '../../e2e/support/locators';
 import { DEMO_LOGINS } from '../demo/logins';
 import { ROOT_DIRECTORY } from '../scripts/environment';
 import { getContentFrame, REGULAR_VIEWPORT, test } from './support/fixtures';
-import { getButton, getSkeleton, openReport, openTab, pressButton } from './support/navigation';
+import { getSkeleton, openReport, openTab, pressButton } from './support/navigation';
 import { waitForStableLayout } from './support/pageChecks';
 
 const PIXEL_RATIO = 1.5;

@@ -1,6 +1,7 @@
+import { getButton } from '../../e2e/support/locators';
 import { DEMO_LOGINS } from '../demo/logins';
 import { test } from './support/fixtures';
-import { getButton, openReport, pressButton } from './support/navigation';
+import { openReport, pressButton } from './support/navigation';
 import { captureQueryStates, stallRequests } from './support/queryStates';
 import { createStressSystem, LONG_PERSON_NAME, LONG_TITLE } from './support/stressData';
 

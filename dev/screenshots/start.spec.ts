@@ -1,6 +1,7 @@
+import { getButton } from '../../e2e/support/locators';
 import { DEMO_LOGINS } from '../demo/logins';
 import { test } from './support/fixtures';
-import { getButton, pressButton } from './support/navigation';
+import { pressButton } from './support/navigation';
 
 test('the fingerprint lock', async ({ app, page, phone, captureState }) => {
   await phone.signIn(DEMO_LOGINS.emptyOrganization, { dismissOffer: false });

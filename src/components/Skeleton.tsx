@@ -23,13 +23,13 @@ export function SkeletonGroup({ children, style }: SkeletonGroupProps) {
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label="Loading"
-      style={[styles.group, style, pulse]}>
+      style={[styles.group, style, opacityStyle]}>
       {children}
     </Animated.View>
   );

@@ -1,11 +1,11 @@
-import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../../dev/testing/controls';
 import { renderApp } from '../../dev/testing/renderApp';
 import { findServerReport } from '../../dev/testing/serverReports';
 import { App } from '../App';
 
 const findHome = () => screen.findByRole('tab', { name: 'Settings' });
 const queryHome = () => screen.queryByText('Settings', { includeHiddenElements: true });
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 /** `preparePhone` runs before the launch that has the lock on. */
 async function launchLockedApp(preparePhone) {
@@ -53,7 +53,7 @@ describe('the biometric lock', () => {
       phone.prompts.fingerprint.submitAnswers('cancel');
     });
 
-    await pressButton('Unlock with Face ID');
+    await pressControl('Unlock with Face ID');
 
     expect(await findHome()).toBeOnTheScreen();
   });
@@ -65,7 +65,7 @@ describe('the biometric lock', () => {
     });
     await screen.findByText('No connection – try again');
 
-    await pressButton('Try fingerprint again');
+    await pressControl('Try fingerprint again');
 
     expect(await findHome()).toBeOnTheScreen();
   });
@@ -95,7 +95,7 @@ describe('the biometric lock', () => {
 
     await screen.findByText(/were removed/);
     expect(phone.prompts.fingerprint.requests).toEqual([]);
-    await pressButton('Sign in');
+    await pressControl('Sign in');
     await findHome();
     expect(services.preferences.getState().biometricLock).toBe('off');
   });
@@ -150,7 +150,7 @@ it('keeps the findings that are being typed when the session expires', async () 
   server.revokeSessions();
   await services.runBackgroundTask();
 
-  await pressButton('Sign in');
+  await pressControl('Sign in');
 
   const report = findServerReport(server, 'R-1');
   await waitFor(() => expect(report.findings).toBe('Valve leaks'));

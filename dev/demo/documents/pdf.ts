@@ -30,8 +30,8 @@ interface PdfContent {
 
 interface PageContext {
   page: PDFPage;
-  regular: PDFFont;
-  bold: PDFFont;
+  regularFont: PDFFont;
+  boldFont: PDFFont;
 }
 
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
@@ -45,7 +45,11 @@ const TEXT_COLOR = rgb(0.08, 0.13, 0.15);
 const STRIPE_COLOR = rgb(0.93, 0.96, 0.96);
 const WHITE = rgb(1, 1, 1);
 
-function drawTable({ page, regular, bold }: PageContext, rows: string[][], top: number): number {
+function drawTable(
+  { page, regularFont, boldFont }: PageContext,
+  rows: string[][],
+  top: number,
+): number {
   rows.forEach((cells, rowIndex) => {
     const y = top - (rowIndex + 1) * ROW_HEIGHT;
     if (rowIndex % 2 === 0) {
@@ -59,7 +63,12 @@ function drawTable({ page, regular, bold }: PageContext, rows: string[][], top: 
     }
     cells.forEach((cell, columnIndex) => {
       const x = MARGIN + 6 + (columnIndex * CONTENT_WIDTH) / cells.length;
-      page.drawText(cell, { x, y: y + 5.5, size: 9.5, font: rowIndex === 0 ? bold : regular });
+      page.drawText(cell, {
+        x,
+        y: y + 5.5,
+        size: 9.5,
+        font: rowIndex === 0 ? boldFont : regularFont,
+      });
     });
   });
   return rows.length * ROW_HEIGHT + 12;
@@ -67,20 +76,20 @@ function drawTable({ page, regular, bold }: PageContext, rows: string[][], top: 
 
 /** Draws `block` below the y coordinate `top`, and returns its height. */
 function drawBlock(context: PageContext, block: Block, top: number): number {
-  const { page, regular, bold } = context;
+  const { page, regularFont, boldFont } = context;
   if ('heading' in block) {
     page.drawText(block.heading, {
       x: MARGIN,
       y: top - 22,
       size: 13,
-      font: bold,
+      font: boldFont,
       color: ACCENT_COLOR,
     });
     return 32;
   }
   if ('paragraph' in block) {
     const lines = breakTextIntoLines(block.paragraph, [' '], CONTENT_WIDTH, text =>
-      regular.widthOfTextAtSize(text, BODY_SIZE),
+      regularFont.widthOfTextAtSize(text, BODY_SIZE),
     );
     page.drawText(lines.join('\n'), {
       x: MARGIN,
@@ -102,7 +111,7 @@ function drawBlock(context: PageContext, block: Block, top: number): number {
   return height;
 }
 
-function drawPageHeader({ page, bold }: PageContext, { title, subtitle }: PdfContent): void {
+function drawPageHeader({ page, boldFont }: PageContext, { title, subtitle }: PdfContent): void {
   page.drawRectangle({
     x: 0,
     y: PAGE_HEIGHT - 96,
@@ -110,7 +119,7 @@ function drawPageHeader({ page, bold }: PageContext, { title, subtitle }: PdfCon
     height: 96,
     color: ACCENT_COLOR,
   });
-  page.drawText(title, { x: MARGIN, y: PAGE_HEIGHT - 52, size: 22, font: bold, color: WHITE });
+  page.drawText(title, { x: MARGIN, y: PAGE_HEIGHT - 52, size: 22, font: boldFont, color: WHITE });
   page.drawText(subtitle, { x: MARGIN, y: PAGE_HEIGHT - 73, size: BODY_SIZE, color: WHITE });
 }
 
@@ -126,13 +135,13 @@ function replaceUnsupportedCharacters(content: PdfContent, font: PDFFont): PdfCo
 export async function renderPdf(input: PdfContent): Promise<Uint8Array> {
   const pdf = await PDFDocument.create({ updateMetadata: false });
   pdf.setTitle(input.title);
-  const regular = pdf.embedStandardFont(StandardFonts.Helvetica);
-  const bold = pdf.embedStandardFont(StandardFonts.HelveticaBold);
-  const content = replaceUnsupportedCharacters(input, regular);
+  const regularFont = pdf.embedStandardFont(StandardFonts.Helvetica);
+  const boldFont = pdf.embedStandardFont(StandardFonts.HelveticaBold);
+  const content = replaceUnsupportedCharacters(input, regularFont);
   content.pages.forEach((blocks, pageIndex) => {
     const page = pdf.addPage(PageSizes.A4);
-    const context = { page, regular, bold };
-    page.setFont(regular);
+    const context = { page, regularFont, boldFont };
+    page.setFont(regularFont);
     page.setFontColor(TEXT_COLOR);
     drawPageHeader(context, content);
     let top = PAGE_HEIGHT - 108;

@@ -38,10 +38,10 @@ async function listViolations(frame: Frame): Promise<string[]> {
 }
 
 export const test = base.extend<{ captureState: CaptureState }>({
-  captureState: async ({ page }, provide, { file }) => {
+  captureState: async ({ page }, provideFixture, { file }) => {
     const outputDirectory = join(ROOT_DIRECTORY, 'screenshots', basename(file, '.spec.ts'));
 
-    await provide(async (stateName, marker, prepareViewport) => {
+    await provideFixture(async (stateName, marker, prepareViewport) => {
       const frame = getContentFrame(page);
       const isText = typeof marker === 'string' || marker instanceof RegExp;
       const element = (isText ? frame.getByText(marker) : marker).filter({ visible: true }).first();

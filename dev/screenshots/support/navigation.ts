@@ -1,8 +1,5 @@
 import type { FrameLocator, Locator, Page } from '@playwright/test';
-
-export function getButton(scope: FrameLocator | Page, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
+import { getButton } from '../../../e2e/support/locators';
 
 export function pressButton(scope: FrameLocator | Page, name: string | RegExp): Promise<void> {
   return getButton(scope, name).first().click();

@@ -61,7 +61,7 @@ it('shows the progress of a download', async () => {
 it('disables "Download all" after a tap, so that a double tap cannot cancel it', async () => {
   await openDocumentList();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Download all' }));
+  await pressControl('Download all');
 
   expect(screen.getByRole('button', { name: 'Download all' })).toBeDisabled();
   expect(await screen.findByText('All downloaded')).toBeVisible();

@@ -33,7 +33,7 @@ export function summarizeDownloads(
     documents.filter((_, index) => isIncluded(documentDownloads[index]));
   const available = filterDocuments(download => download?.status === 'available');
   const missing = filterDocuments(download => download === undefined);
-  const waiting = filterDocuments(download => download?.status === 'offline');
+  const paused = filterDocuments(download => download?.status === 'offline');
   const running = filterDocuments(isRunning);
   const failed = filterDocuments(hasFailed);
   const countText = `${available.length} of ${documents.length} downloaded`;
@@ -49,7 +49,7 @@ export function summarizeDownloads(
       title: `Downloading ${available.length + 1} of ${requested.length}`,
       detail: receivedBytes / sumBytes(requested),
       action: 'cancel',
-      targets: [...running, ...waiting],
+      targets: [...running, ...paused],
     };
   }
   if (failed.length > 0) {
@@ -70,12 +70,12 @@ export function summarizeDownloads(
     const detail = `${missingText} · ${formatFileSize(sumBytes(missing))}`;
     return { title: 'For offline use', detail, action: 'download', targets: missing };
   }
-  if (waiting.length > 0) {
+  if (paused.length > 0) {
     return {
       title: countText,
       detail: 'Continues when online',
       action: 'cancel',
-      targets: waiting,
+      targets: paused,
     };
   }
   const detail = `${formatFileSize(sumBytes(available))} on this phone`;

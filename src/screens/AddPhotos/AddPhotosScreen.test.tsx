@@ -4,18 +4,17 @@ import { createJpeg, readJpegLabel } from '../../../dev/fakes/syntheticImages';
 import { pressControl } from '../../../dev/testing/controls';
 import { openCamera, takePhotos } from '../../../dev/testing/photoScreens';
 import { openReport } from '../../../dev/testing/reportScreens';
+import { findServerReport } from '../../../dev/testing/serverReports';
 
 const DAMAGED_FILE = { name: 'damaged.jpg', bytes: new Uint8Array(100) };
 
 const findCaptionInput = () => screen.findByLabelText('Caption (optional)');
 
 function listUploads({ server }) {
-  return server.data.reports
-    .find(report => report.id === 'R-1')
-    .photos.map(photo => [
-      readJpegLabel(server.data.files.get(photo.attachmentRef)),
-      photo.caption,
-    ]);
+  return findServerReport(server, 'R-1').photos.map(photo => [
+    readJpegLabel(server.data.files.get(photo.attachmentRef)),
+    photo.caption,
+  ]);
 }
 
 async function openLibrary(pickedFiles) {

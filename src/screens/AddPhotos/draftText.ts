@@ -32,10 +32,10 @@ export function describeRestriction(
   user: User,
   draftCount: number,
 ): string | null {
-  const advice = 'You can still share your photos.';
-  if (!report) return `This report is no longer available. ${advice}`;
-  if (report.status !== 'open') return `This report has been ${report.status}. ${advice}`;
-  if (!canEditReport(report, user)) return `This report can no longer be changed. ${advice}`;
+  const shareHint = 'You can still share your photos.';
+  if (!report) return `This report is no longer available. ${shareHint}`;
+  if (report.status !== 'open') return `This report has been ${report.status}. ${shareHint}`;
+  if (!canEditReport(report, user)) return `This report can no longer be changed. ${shareHint}`;
   const excessCount = draftCount - getPhotoCapacity(report, user);
   if (excessCount <= 0) return null;
   return `${PHOTO_LIMIT_MESSAGE} ${formatCount(excessCount, 'photo')} will stay on this phone.`;

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform, View } from 'react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
+import { pressControl } from '../../../dev/testing/controls';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { HOUR_MS } from '../../utils/durations';
 
@@ -11,7 +12,7 @@ async function openMonitoring(changeData = () => {}) {
     login: DEMO_LOGINS.secondOrganization,
     beforeLaunch: ({ server }) => changeData(server.data),
   });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Monitoring' }));
+  await pressControl('Monitoring', 'tab');
   await screen.findByText(/Live · updated/);
   return app;
 }

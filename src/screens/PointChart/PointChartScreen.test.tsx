@@ -119,7 +119,7 @@ it('pages through older alarms', async () => {
     alarms: Array.from({ length: 12 }, (_, index) => createAlarm(index + 1, MINUTE_MS)),
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show older alarms' }));
+  await pressControl('Show older alarms');
 
   expect(await screen.findByText(/high 912$/)).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { RADIUS } from '../../theme/scales';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const CORNER_RADIUS = RADIUS.sheet;
-const CORNER_ARM_FRACTION = 0.12;
+const SEGMENT_FRACTION = 0.12;
 
 interface ScanFrameProps {
   /** From the top of the window. */
@@ -16,15 +16,15 @@ interface ScanFrameProps {
 /** Traces a rounded square. `gapCommand` draws (`l`) or skips (`m`) the middle of each side. */
 function createFramePath(left: number, top: number, size: number, gapCommand: 'l' | 'm'): string {
   const radius = CORNER_RADIUS;
-  const arm = size * CORNER_ARM_FRACTION;
-  const gap = size - 2 * (radius + arm);
+  const segment = size * SEGMENT_FRACTION;
+  const gap = size - 2 * (radius + segment);
   const arc = `a${radius} ${radius} 0 0 1`;
   return [
-    `M${left} ${top + radius + arm}`,
-    `v${-arm} ${arc} ${radius} ${-radius} h${arm} ${gapCommand}${gap} 0`,
-    `h${arm} ${arc} ${radius} ${radius} v${arm} ${gapCommand}0 ${gap}`,
-    `v${arm} ${arc} ${-radius} ${radius} h${-arm} ${gapCommand}${-gap} 0`,
-    `h${-arm} ${arc} ${-radius} ${-radius} v${-arm}`,
+    `M${left} ${top + radius + segment}`,
+    `v${-segment} ${arc} ${radius} ${-radius} h${segment} ${gapCommand}${gap} 0`,
+    `h${segment} ${arc} ${radius} ${radius} v${segment} ${gapCommand}0 ${gap}`,
+    `v${segment} ${arc} ${-radius} ${radius} h${-segment} ${gapCommand}${-gap} 0`,
+    `h${-segment} ${arc} ${-radius} ${-radius} v${-segment}`,
   ].join(' ');
 }
 

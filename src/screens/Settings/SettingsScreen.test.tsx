@@ -1,15 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressControl } from '../../../dev/testing/controls';
 import { queuePhoto } from '../../../dev/testing/outbox';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { updateDraftPhotos } from '../../services/photos/draftRecords';
 
 const BLOCKED_MESSAGE = 'Blocked in your device settings';
 
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
-
 async function openSettings(phoneState = {}) {
   const app = await renderApp({ phoneState });
-  await pressControl('tab', 'Settings');
+  await pressControl('Settings', 'tab');
   return app;
 }
 
@@ -26,18 +25,23 @@ it('shows the account with its organisation and role', async () => {
   }
 });
 
-it('shows the app version and the privacy note', async () => {
+it('shows the app version', async () => {
   await openSettings();
 
   expect(await screen.findByText('Doseline 1.0.0 (1)')).toBeOnTheScreen();
-  expect(screen.getByText('No tracking, analytics or advertising')).toBeOnTheScreen();
+});
+
+it('shows the privacy note', async () => {
+  await openSettings();
+
+  expect(await screen.findByText('No tracking, analytics or advertising')).toBeOnTheScreen();
 });
 
 it('leaves fingerprint sign-in off when the confirming check fails', async () => {
   const { phone } = await openSettings();
   phone.prompts.fingerprint.submitAnswers('mismatch', 'mismatch', 'mismatch');
 
-  await pressControl('switch', /Fingerprint/);
+  await pressControl(/Fingerprint/, 'switch');
 
   await screen.findByText(/not recognised/);
   expect(screen.getByRole('switch', { name: /Fingerprint/ })).not.toBeChecked();
@@ -45,12 +49,12 @@ it('leaves fingerprint sign-in off when the confirming check fails', async () =>
 
 it('turns fingerprint sign-in off when the fingerprints are removed while the app runs', async () => {
   const { phone } = await openSettings();
-  await pressControl('switch', /Fingerprint/);
+  await pressControl(/Fingerprint/, 'switch');
   await screen.findByRole('switch', { name: /Fingerprint/, checked: true });
-  await pressControl('tab', 'Systems');
+  await pressControl('Systems', 'tab');
   phone.setState({ sensorState: { status: 'notEnrolled' } });
 
-  await pressControl('tab', 'Settings');
+  await pressControl('Settings', 'tab');
 
   expect(
     await screen.findByRole('switch', { name: /Fingerprint/, disabled: true }),
@@ -61,9 +65,9 @@ it('leaves notifications off and links to the device settings after a refusal', 
   const { phone } = await openSettings();
   phone.prompts.permission.submitAnswers('blocked');
 
-  await pressControl('switch', /Notifications/);
+  await pressControl(/Notifications/, 'switch');
   await screen.findByText(BLOCKED_MESSAGE);
-  await pressControl('button', 'Open');
+  await pressControl('Open');
 
   expect(screen.getByRole('switch', { name: /Notifications/ })).not.toBeChecked();
   expect(phone.prompts.settings.requests).toEqual(['permissions']);
@@ -83,7 +87,7 @@ it.each([
 ])('says what delivery to expect on %s', async (platform, hint, batteryLinkCount) => {
   await openSettings({ platform });
 
-  await pressControl('switch', /Notifications/);
+  await pressControl(/Notifications/, 'switch');
 
   expect(await screen.findByText(hint)).toBeOnTheScreen();
   expect(screen.queryAllByText('Battery use')).toHaveLength(batteryLinkCount);
@@ -99,7 +103,7 @@ it('counts queued and unattached photos before signing out', async () => {
   );
   await session.queries.publishStoredChange();
 
-  await pressControl('button', /Sign out/);
+  await pressControl(/Sign out/);
 
   expect(
     await screen.findByText('2 photos have not been sent and will be lost.'),

@@ -1,3 +1,4 @@
+import { findServerReport } from '../../../dev/testing/serverReports';
 import { startSyncedServices } from '../../../dev/testing/startSyncedServices';
 import { readStoredData, readStoredReport } from '../../../dev/testing/storedData';
 import { getReportListResource } from './reportListResource';
@@ -5,7 +6,7 @@ import { getReportListResource } from './reportListResource';
 it('moves a report that was submitted elsewhere out of the Open list', async () => {
   const { server, session } = await startSyncedServices();
   const resource = getReportListResource({ status: 'open' });
-  server.data.reports.find(report => report.id === 'R-2').status = 'submitted';
+  findServerReport(server, 'R-2').status = 'submitted';
 
   await resource.refreshData(session);
 

@@ -56,12 +56,28 @@ it('keeps the text when storage is full, and saves it later', async () => {
   await waitFor(() => expect(serverReport.findings).toBe(text));
 });
 
-it('names the excess of a paste past the limit, and asks before leaving', async () => {
+it('names the excess of a paste past the limit', async () => {
   await openReport('R-1');
+
   typeFindings('x'.repeat(20_012));
-  await screen.findByText(/^12 characters too long/);
+
+  expect(await screen.findByText(/^12 characters too long/)).toBeVisible();
+});
+
+it('refuses Submit while the findings are too long', async () => {
+  await openReport('R-1');
+  typeFindings('x'.repeat(20_001));
+  await screen.findByText(/^1 character too long/);
+
   await pressControl('Submit');
-  await screen.findByText('The findings are not saved yet');
+
+  expect(await screen.findByText('The findings are not saved yet')).toBeVisible();
+});
+
+it('asks before leaving with findings that are too long', async () => {
+  await openReport('R-1');
+  typeFindings('x'.repeat(20_001));
+  await screen.findByText(/^1 character too long/);
 
   await pressControl('Back');
   await pressControl('Leave without saving');

@@ -16,8 +16,8 @@ export function mergeFindings(serverFindings: string, localFindings: string): st
   const serverLines = serverFindings.split('\n');
   const localLines = localFindings.split('\n');
   const differenceIndex = localLines.findIndex((line, index) => line !== serverLines[index]);
-  const addition = differenceIndex === -1 ? '' : localLines.slice(differenceIndex).join('\n');
-  return [serverFindings.trimEnd(), addition.trim()].filter(Boolean).join('\n\n');
+  const localSuffix = differenceIndex === -1 ? '' : localLines.slice(differenceIndex).join('\n');
+  return [serverFindings.trimEnd(), localSuffix.trim()].filter(Boolean).join('\n\n');
 }
 
 /** "12 characters too long", or null within the limit. */
