@@ -15,7 +15,12 @@ configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 // A screen that unmounts after its session has ended starts a 5-minute cache timer, which must not
 // keep Jest running.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => {
+    const timer = setTimeout(callback, delayMs);
+    // The global's type is the browser's, but under Jest the timer is Node's.
+    (timer as unknown as NodeJS.Timeout).unref();
+    return timer;
+  },
   clearTimeout: timer => clearTimeout(timer),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs),
   clearInterval: timer => clearInterval(timer),
