@@ -36,7 +36,7 @@ test('each download state', async ({ app, phone, captureState }) => {
 
   await phone.evaluate(({ disk }) => disk.setFreeBytes(0));
   await phone.setState({ networkMode: 'online' });
-  await captureState('storage-full', getButton(app, /Not enough storage$/));
+  await captureState('storage-full', getButton(app, /Storage is full$/));
 });
 
 test('no documents, then a long title', async ({ app, phone, organization, captureState }) => {

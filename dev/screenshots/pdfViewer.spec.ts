@@ -39,7 +39,7 @@ test('the demo documents', async ({ app, phone, captureState }) => {
 
   await phone.evaluate(({ disk }) => disk.setFreeBytes(0));
   await switchDocument(app, /^Operating log,/);
-  await captureState('storage-full', 'Not enough storage');
+  await captureState('storage-full', 'Storage is full');
 });
 
 test('files that cannot be displayed', async ({ app, phone, organization, captureState }) => {

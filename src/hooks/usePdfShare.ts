@@ -8,7 +8,7 @@ import { useSession } from './useSession';
 
 const FAILURE_MESSAGES: Record<FileFailure, string> = {
   offline: 'This PDF is not on your phone. Sharing it needs a connection.',
-  storageFull: 'Not enough storage to share this PDF. Free up some space and try again.',
+  storageFull: 'Storage is full. Free up space to share this PDF.',
   failed: 'Could not share this PDF. Try again in a moment.',
 };
 

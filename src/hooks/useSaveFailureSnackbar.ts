@@ -1,6 +1,6 @@
 import { useSnackbar } from '../components/Snackbar';
 
-export const SAVE_FAILURE_MESSAGE = 'Could not save. Free up storage on this phone and try again.';
+export const SAVE_FAILURE_MESSAGE = 'Could not save. Free up space on this phone, then try again.';
 
 /** Returns the rejection handler for a write to the phone's database. */
 export function useSaveFailureSnackbar(): () => void {

@@ -96,8 +96,8 @@ it('names full storage as the cause of a failure', async () => {
 
   await pressDocumentMenuItem(MANUAL_TITLE, 'Download');
 
-  expect(await findManualRow('Not enough storage')).toBeVisible();
-  expect(screen.getByText('Storage is full')).toBeVisible();
+  expect(await findManualRow('Storage is full')).toBeVisible();
+  expect(screen.getByText('Free up space')).toBeVisible();
 });
 
 it('shares two downloads with the same title offline, under a readable name', async () => {

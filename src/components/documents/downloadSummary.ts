@@ -57,7 +57,7 @@ export function summarizeDownloads(
     return {
       title: isStorageFull ? 'Storage is full' : `${formatCount(failed.length, 'download')} failed`,
       titleColor: 'alarm',
-      detail: isStorageFull ? 'Free up some space' : countText,
+      detail: isStorageFull ? 'Free up space' : countText,
       action: 'retry',
       targets: failed,
     };

@@ -20,7 +20,7 @@ export function describeDownload({ status, progress, isReplacement }: Download):
     queued: { text: 'Waiting to download', tone: 'neutral' },
     downloading: { text: `Downloading ${formatProgress(progress)}`, tone: 'primary' },
     offline: { text: 'Waiting for connection', tone: 'neutral' },
-    storageFull: { text: 'Not enough storage', tone: 'alarm' },
+    storageFull: { text: 'Storage is full', tone: 'alarm' },
     failed: { text: 'Download failed', tone: 'alarm' },
   };
   const { text, tone } = textsByStatus[status];

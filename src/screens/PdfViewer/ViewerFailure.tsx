@@ -22,8 +22,8 @@ const FAILURE_STATES: Record<FailureReason, EmptyStateProps> = {
   storageFull: {
     icon: 'hard-drive',
     tone: 'warning',
-    title: 'Not enough storage',
-    message: 'Free up some space on this phone to open this PDF.',
+    title: 'Storage is full',
+    message: 'Free up space on this phone to open this PDF.',
   },
   failed: {
     icon: 'triangle-exclamation',
