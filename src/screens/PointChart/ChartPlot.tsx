@@ -59,7 +59,7 @@ export const ChartPlot = memo(function ChartPlot({
           {label}
         </Text>
       ))}
-      {limits.map(({ status, y, labelY, label }) => (
+      {limits.map(({ status, y, labelX, labelY, label }) => (
         <G key={label}>
           <Line
             x1={plotLeft}
@@ -69,7 +69,7 @@ export const ChartPlot = memo(function ChartPlot({
             stroke={colors[STATUS_FILL_COLORS[status]]}
             strokeDasharray="4 4"
           />
-          <Text {...LABEL_FONT} x={plotLeft + 6} y={labelY} fill={colors[status]}>
+          <Text {...LABEL_FONT} x={labelX} y={labelY} fill={colors[status]}>
             {label}
           </Text>
         </G>

@@ -127,3 +127,13 @@ it('moves the label of a limit out of its band when the line passes through it',
 
   expect(limit.labelY).toBeGreaterThan(limit.y);
 });
+
+it('moves the label of a limit to the right when the line crosses the limit at the left', () => {
+  const buckets = [8.4, 8.55].map((value, index) =>
+    createBucket(index * HOUR_MS, { min: value, max: value, average: value }),
+  );
+
+  const { limit } = createGeometry([...buckets, createBucket(12 * HOUR_MS)]).bands.at(-1);
+
+  expect(limit.labelX).toBeGreaterThan(WIDTH / 2);
+});

@@ -11,6 +11,8 @@ export const CHART_HEIGHT = PLOT_HEIGHT + 24;
 const CHARACTER_WIDTH = 6.6;
 const LABEL_MARGIN = 8;
 const LABEL_HEIGHT = 18;
+const LABEL_ASCENT = 13;
+const LABEL_INSET = 6;
 
 type Scale = (value: number) => number;
 
@@ -35,10 +37,27 @@ function createPath(vertices: readonly string[]): string {
   return `M${vertices[0]}L${vertices.join(' ')}`;
 }
 
-/** Whether the series passes through `label`, drawn from `top` down at the left of the plot. */
-type CollisionTest = (label: string, top: number) => boolean;
+interface PlotArea {
+  left: number;
+  right: number;
+  samples: readonly ChartSample[];
+}
 
-function getBands(point: MeasuringPoint, scaleY: Scale, hasCollision: CollisionTest) {
+/** Prefers the left edge, then the order of `baselines`. Undefined if the series crosses them all. */
+function findLabelPosition(label: string, baselines: number[], { left, right, samples }: PlotArea) {
+  const width = label.length * CHARACTER_WIDTH;
+  return [left + LABEL_INSET, right - LABEL_INSET - width]
+    .flatMap(labelX => baselines.map(labelY => ({ labelX, labelY })))
+    .find(({ labelX, labelY }) => {
+      const top = labelY - LABEL_ASCENT;
+      return !samples.some(
+        ({ x, y }) =>
+          x >= labelX - LABEL_INSET && x < labelX + width && y > top && y < top + LABEL_HEIGHT,
+      );
+    });
+}
+
+function getBands(point: MeasuringPoint, scaleY: Scale, plotArea: PlotArea) {
   return getLimitZones(point).flatMap(({ status, low, high }) => {
     const y = scaleY(high);
     const height = scaleY(low) - y;
@@ -51,10 +70,13 @@ function getBands(point: MeasuringPoint, scaleY: Scale, hasCollision: CollisionT
     const label = isUpperBand
       ? `${statusLabel} above ${formatLimit(low)}`
       : `${statusLabel} below ${formatLimit(high)}`;
-    const isLabelInBand =
-      height >= LABEL_HEIGHT && !hasCollision(label, isUpperBand ? limitY - LABEL_HEIGHT : limitY);
-    const isLabelAbove = isLabelInBand === isUpperBand;
-    const limit = { y: limitY, labelY: limitY + (isLabelAbove ? -6 : 14), label };
+    const outsideY = limitY + (isUpperBand ? 14 : -6);
+    const preferredY = height < LABEL_HEIGHT ? outsideY : limitY + (isUpperBand ? -6 : 14);
+    const position = findLabelPosition(label, [preferredY, outsideY], plotArea) ?? {
+      labelX: plotArea.left + LABEL_INSET,
+      labelY: preferredY,
+    };
+    const limit = { y: limitY, label, ...position };
     // An inner band can be too thin for a label.
     const isOutermost = isUpperBand ? y === 0 : scaleY(low) === PLOT_HEIGHT;
     return { status, y, height, limit: isOutermost ? limit : null };
@@ -100,11 +122,6 @@ export function getChartGeometry(series: ReadingSeries, point: MeasuringPoint, w
     }),
   );
   const allSamples = segments.flat();
-  const hasCollision: CollisionTest = (label, top) =>
-    allSamples.some(
-      ({ x, y }) =>
-        x < plotLeft + label.length * CHARACTER_WIDTH && y > top && y < top + LABEL_HEIGHT,
-    );
   const createEnvelopePath = (samples: ChartSample[]) => {
     const upperEdge = samples.map(({ x, bucket }) => `${x},${scaleY(bucket.max)}`);
     const lowerEdge = samples.map(({ x, bucket }) => `${x},${scaleY(bucket.min)}`);
@@ -114,7 +131,7 @@ export function getChartGeometry(series: ReadingSeries, point: MeasuringPoint, w
   return {
     width,
     plotLeft,
-    bands: getBands(point, scaleY, hasCollision),
+    bands: getBands(point, scaleY, { left: plotLeft, right: width, samples: allSamples }),
     valueLabels: valueTicks
       .map(({ value, label }) => ({ y: scaleY(value), label }))
       .filter(({ y }) => y >= LABEL_MARGIN),
