@@ -137,7 +137,7 @@ function NoReports({
       message={
         isOutdated
           ? 'None is saved on this phone. Older reports need a connection.'
-          : 'No report matches these filters.'
+          : 'Try another status or type.'
       }
       action={{ label: 'Clear', onPress: onClearFilter }}
     />

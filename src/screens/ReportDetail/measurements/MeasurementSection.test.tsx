@@ -21,7 +21,9 @@ it.each(['7,25', '7.25'])(
     await pressControl('Save');
 
     await waitForReference(serverReport, 7.25);
-    expect(await screen.findByText('Handheld 7.25 · 0.05 above the sensor')).toBeVisible();
+    expect(
+      await screen.findByText('Handheld 7.25 · 0.05 above the sensor at that time'),
+    ).toBeVisible();
   },
 );
 

@@ -53,7 +53,7 @@ export function previewMeasurements(
 
 export function describePreview(report: LocalReport, { asFound, asLeft }: VisitValues): string {
   if (asLeft && report.firstEditedAt === null) {
-    return 'As found appears once work on this report starts. As left shows the latest reading.';
+    return '‘As found’ appears once work on this report starts. ‘As left’ shows the latest reading.';
   }
   if (!asFound || !asLeft) return 'Missing sensor values are filled in when the report is sent.';
   return 'A preview. The final values are recorded when the report is submitted.';

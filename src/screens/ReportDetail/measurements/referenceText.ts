@@ -17,7 +17,10 @@ export function formatReference(value: number, measurement: Measurement): string
   return appendUnit(valueText, getDisplayUnit(measurement.pointName, measurement.unit));
 }
 
-/** "Handheld 7.25 · 0.05 above the sensor". `isUnsent`: the server has yet to look the sensor up. */
+/**
+ * "Handheld 7.25 · 0.05 above the sensor at that time".
+ * `isUnsent`: the server has yet to look the sensor up.
+ */
 export function describeReference(measurement: Measurement, isUnsent: boolean): string | null {
   if (!measurement.reference) return null;
   const { value, sensorValue } = measurement.reference;
@@ -27,7 +30,8 @@ export function describeReference(measurement: Measurement, isUnsent: boolean): 
   }
   const decimalPlaces = getDecimalPlaces(value, measurement);
   const deviation = Number((value - sensorValue).toFixed(decimalPlaces));
-  if (deviation === 0) return `${prefix} matches the sensor`;
+  if (deviation === 0) return `${prefix} matches the sensor at that time`;
   const direction = deviation > 0 ? 'above' : 'below';
-  return `${prefix} ${formatNumber(Math.abs(deviation), decimalPlaces)} ${direction} the sensor`;
+  const deviationText = formatNumber(Math.abs(deviation), decimalPlaces);
+  return `${prefix} ${deviationText} ${direction} the sensor at that time`;
 }
