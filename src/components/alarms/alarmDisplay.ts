@@ -15,7 +15,9 @@ export function describeAlarmPeriod({ startedAt, endedAt }: Alarm, nowMs: number
   const durationText = formatDuration(
     (endedAt ? Date.parse(endedAt) : nowMs) - Date.parse(startedAt),
   );
-  return endedAt ? `${startText} · lasted ${durationText}` : `Since ${startText} · ${durationText}`;
+  return endedAt
+    ? `${startText} · lasted ${durationText.replace(/ /g, '\u00A0')}`
+    : `Since ${startText} · ${durationText}`;
 }
 
 /** "high 8.62", "low 6.41". */

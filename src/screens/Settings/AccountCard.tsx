@@ -52,7 +52,8 @@ const createStyles = ({ colors, spacing, radius }: Theme) =>
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
-      columnGap: spacing.xs,
+      gap: spacing.xs,
+      marginBottom: 2,
     },
     name: { flexShrink: 1 },
   });

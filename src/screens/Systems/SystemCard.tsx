@@ -57,7 +57,7 @@ export const SystemCard = memo(function SystemCard({
           <ThemedText variant="heading" numberOfLines={4}>
             {system.name}
           </ThemedText>
-          <View style={styles.header}>
+          <View style={[styles.header, hasLongName && styles.badgeRow]}>
             <ThemedText
               variant="caption"
               color="onSurfaceVariant"
@@ -141,6 +141,7 @@ const createStyles = ({ colors, spacing, radius }: Theme) =>
   StyleSheet.create({
     card: { gap: spacing.md, marginTop: spacing.xs, marginBottom: spacing.sm },
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    badgeRow: { marginTop: spacing.xs },
     ring: {
       width: RING_SIZE,
       height: RING_SIZE,
