@@ -1,4 +1,5 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { createBatchScheduler } from '../../utils/batchScheduler';
 
 /** Starts with the kind of resource, so that a prefix such as `['points']` matches a group. */
 export type ResourceKey = readonly string[];
@@ -10,6 +11,9 @@ export type QueryCache = ReturnType<typeof createQueryCache>;
 
 /** A resource has two queries: one reads SQLite, the other writes the server's response to it. */
 export function createQueryCache() {
+  // By default each query notifies from its own timer. The queries of 50 photos then cause 50
+  // consecutive renders, which can exceed React's limit on nested updates.
+  notifyManager.setScheduler(createBatchScheduler());
   // The default network mode would pause even the SQLite reads while the phone is offline.
   const client = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', retry: false } },
